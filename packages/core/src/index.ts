@@ -1,0 +1,3 @@
+export * from './categories';
+export * from './cities';
+export * from './geo';
