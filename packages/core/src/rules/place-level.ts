@@ -1,0 +1,19 @@
+import type { PlaceLevel } from '../contract/places';
+import { freshnessOf, type Freshness } from './level';
+
+export function freshnessOfPlace({ lastCountAt }: PlaceLevel, now: number): Freshness {
+  return freshnessOf(lastCountAt === null ? null : Date.parse(lastCountAt), now);
+}
+
+/** A stored copy of a place as it stands now: the same object, unless its level has run out. */
+export function expireLevel<P extends PlaceLevel>(place: P, now: number): P {
+  if (place.level === 'unknown' || freshnessOfPlace(place, now) !== 'expired') return place;
+  return { ...place, level: 'unknown', medianCount: null };
+}
+
+/** Takes on a level from an event or another reply, unless the place already has a later one. */
+export function withLevel<P extends PlaceLevel>(place: P, other: PlaceLevel): P {
+  if (other.version <= place.version) return place;
+  const { version, level, medianCount, lastCount, lastCountAt } = other;
+  return { ...place, version, level, medianCount, lastCount, lastCountAt };
+}
