@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { STACK_OPTIONS } from '@/constants/navigation';
+
+export default function EntryLayout(): ReactElement {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="welcome" />
+    </Stack>
+  );
+}

@@ -1,0 +1,9 @@
+import type { City } from '@crowd/core';
+
+/** Every key of the query cache. */
+export const cacheKeys = {
+  me: ['me'],
+  cityPlaces: (city: City) => ['city-places', city] as const,
+  places: ['place'],
+  place: (id: string) => ['place', id] as const,
+} as const;

@@ -1,0 +1,11 @@
+import type { City } from '@crowd/core';
+
+/** Every key that reaches the device's storage. */
+export const diskKeys = {
+  /** In the keychain; the rest are in AsyncStorage. */
+  token: 'crowd.token',
+  user: 'crowd.user',
+  viewing: 'crowd.viewing',
+  clockOffset: 'crowd.clock-offset',
+  cityPlaces: (city: City) => `crowd.places.${city}`,
+} as const;

@@ -1,0 +1,42 @@
+import { ComicRelief_400Regular } from '@expo-google-fonts/comic-relief/400Regular';
+import { ComicRelief_700Bold } from '@expo-google-fonts/comic-relief/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { focusManager } from '@tanstack/react-query';
+import * as Font from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { watchConnection } from '@/api/connection';
+import { watchForeground } from '@/lib/foreground';
+import { startClock, tickClock } from '@/stores/clock';
+import { restoreSession } from '@/stores/session';
+
+void SplashScreen.preventAutoHideAsync();
+
+let starting: Promise<void> | undefined;
+
+async function start(): Promise<void> {
+  // With a font missing the app is plainer, but it still opens.
+  await Promise.allSettled([
+    Font.loadAsync({ ComicRelief_400Regular, ComicRelief_700Bold, ...Ionicons.font }),
+    restoreSession(),
+    startClock(),
+  ]);
+  watchConnection();
+  watchForeground((inFront) => {
+    tickClock();
+    focusManager.setFocused(inFront);
+  });
+}
+
+/** Holds the splash screen, and is false, until the fonts and the saved session are ready. */
+export function useStartup(): boolean {
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    starting = starting ?? start();
+    void starting.then(() => setReady(true));
+  }, []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  return isReady;
+}

@@ -1,0 +1,5 @@
+import * as Linking from 'expo-linking';
+
+export function openSettings(): void {
+  void Linking.openSettings();
+}
