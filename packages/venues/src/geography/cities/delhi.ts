@@ -114,7 +114,7 @@ export const DELHI: CitySheet = {
     Dilshad Garden | 28.681 77.322
     Vivek Vihar | 28.669 77.312
     Anand Vihar, Karkardooma | 28.641 77.313, 28.650 77.303
-    Krishna Nagar, Geeta Colony | 28.650 77.276, 28.564 77.194
+    Krishna Nagar, Geeta Colony | 28.650 77.276, 28.654 77.277
     Laxmi Nagar, Shakarpur | 28.639 77.286, 28.629 77.281
     Preet Vihar | 28.638 77.294
     Patparganj, IP Extension | 28.612 77.290, 28.629 77.304
