@@ -18,11 +18,15 @@ const MIN_CAPACITY = 10;
 export const SCANS_TO_TRUST_CAPACITY = 20;
 export const PEOPLE_TO_TRUST_CAPACITY = 3;
 
-/** `counts` are the accepted counts inside the capacity window, in any order. */
-export function capacityFrom(counts: readonly number[], category: Category): number {
-  if (counts.length < SCANS_TO_LEARN_CAPACITY) return DEFAULT_CAPACITY[category];
+/** `counts` are the accepted counts inside the capacity window, in any order. Null if too few. */
+export function learnCapacity(counts: readonly number[]): number | null {
+  if (counts.length < SCANS_TO_LEARN_CAPACITY) return null;
   const nearestRank = Math.ceil((counts.length * CAPACITY_PERCENTILE) / 100);
   return Math.max(MIN_CAPACITY, Uint16Array.from(counts).sort()[nearestRank - 1] ?? 0);
+}
+
+export function capacityOf(place: { learnedCapacity: number | null; category: Category }): number {
+  return place.learnedCapacity ?? DEFAULT_CAPACITY[place.category];
 }
 
 export function isEarlyEstimate(scans: number, people: number): boolean {

@@ -1,5 +1,5 @@
 import { distanceMetres, type LatLng } from '../geo';
-import { DAY, istStartOf, MINUTE } from '../time';
+import { DAY, describeMoment, istStartOf, MINUTE } from '../time';
 import { medianOf, recentCounts, type TimedCount } from './level';
 
 export const SCAN_RADIUS_METRES = 150;
@@ -47,6 +47,15 @@ export function scanLimitFor(
   const retryAt = Math.max(cooledAt, quotaBackAt);
   if (retryAt === now) return null;
   return { code: cooledAt > now ? 'cooldown' : 'daily_limit', retryAt };
+}
+
+export function describeScanLimit({ code, retryAt }: ScanLimit, now: number): string {
+  const rule =
+    code === 'cooldown'
+      ? `One scan per place every ${SCAN_COOLDOWN / MINUTE} minutes.`
+      : `That's all ${SCANS_PER_DAY} scans for today.`;
+  // Rounded up, so that the minute named is one at which the scan passes.
+  return `${rule} Next: ${describeMoment(Math.ceil(retryAt / MINUTE) * MINUTE, now)}.`;
 }
 
 /** `accepted` leaves the new count out. A flagged count waits for a moderator. */

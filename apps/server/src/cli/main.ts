@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import { describeFailure } from './describe-failure';
+import { serveCommand } from './serve';
+
+const program = new Command('live-venue-crowd')
+  .description('Live crowd levels from on-device head counts')
+  .addCommand(serveCommand());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(describeFailure(error));
+  process.exitCode = 1;
+}

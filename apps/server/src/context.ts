@@ -1,0 +1,50 @@
+import { Sessions } from './accounts/sessions';
+import { systemClock, type Clock } from './clock';
+import { openDatabase, type Db } from './db/open';
+import { createLog, type Log } from './log';
+import { createMailer, type Mailer } from './mail/mailer';
+import { CityLists } from './places/city-lists';
+import { Bus } from './realtime/bus';
+import type { Settings } from './settings';
+
+/** Everything that a route, job or command works with. */
+export interface Context {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  db: Db;
+  bus: Bus;
+  mailer: Mailer;
+  sessions: Sessions;
+  cityLists: CityLists;
+  /** Set only by the demo, whose people and counts are simulated. */
+  demo: boolean;
+  close(): Promise<void>;
+}
+
+export type Replacements = Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'demo'>>;
+
+/** Opens the database and brings it up to date. */
+export async function openContext(
+  settings: Settings,
+  replacements: Replacements = {},
+): Promise<Context> {
+  const { clock = systemClock, log = createLog(settings.production), demo = false } = replacements;
+  const db = await openDatabase(settings);
+  const bus = new Bus(settings.databaseUrl, log);
+  return {
+    settings,
+    clock,
+    log,
+    db,
+    bus,
+    demo,
+    mailer: replacements.mailer ?? createMailer(settings),
+    sessions: new Sessions(db, clock, bus),
+    cityLists: new CityLists(db, clock, bus),
+    async close() {
+      await bus.close();
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { SECOND, SERVER_TIME_HEADER } from '@crowd/core';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+import { serveEvents } from '../realtime/events-route';
+import { MAX_BODY_BYTES, sendError } from './errors';
+import { serveOpenApi } from './openapi';
+import { createRateLimits } from './rate-limits';
+import { notFound } from './refusal';
+import { routes } from './routes';
+import { serveWebApp } from './web-app';
+
+const REQUEST_DEADLINE = 20 * SECOND;
+
+/** Clients often label a bodiless DELETE or POST as JSON, which Fastify would refuse. */
+function parseJsonBodies(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null, undefined) : parse(request, text, done)),
+  );
+}
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_DEADLINE,
+    trustProxy: context.settings.trustedProxies,
+    // While draining, a request on an open connection is still answered in full.
+    return503OnClosing: false,
+    frameworkErrors: (error, _request, reply) => void sendError(context, error, reply),
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler((error, _request, reply) => sendError(context, error, reply));
+  app.setNotFoundHandler((_request, reply) => sendError(context, notFound('address'), reply));
+  app.decorateRequest('session', null);
+  parseJsonBodies(app);
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, new Date(context.clock.now()).toISOString());
+    reply.header('cache-control', 'no-store');
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
+  // Any origin may call, since a bearer token is never sent by a browser on its own.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, 'etag'],
+  });
+
+  const limits = await createRateLimits(app, context.clock);
+  await serveOpenApi(app);
+  await serveEvents(app, context, limits);
+  await serveWebApp(app);
+  for (const addRoute of routes) addRoute(app, context, limits);
+  return app;
+}

@@ -1,0 +1,7 @@
+import { accountRoutes } from '../accounts/routes';
+import { placeRoutes } from '../places/routes';
+import submitScan from '../scans/submit-scan';
+import health from './health';
+import type { Route } from './route';
+
+export const routes: Route[] = [health, ...accountRoutes, ...placeRoutes, submitScan];
