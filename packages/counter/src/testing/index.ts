@@ -1,0 +1,1 @@
+export { FRAME_MS, type PanOptions, simulatePan } from './pan';
