@@ -3,19 +3,22 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request } from '@/api/client';
 import { useServerEvent } from '@/api/server-events';
 import { cacheKeys } from '@/constants/cache-keys';
+import type { DatedPlacePage } from '@/lib/place-now';
+import { serverNow } from '@/stores/clock';
 import { cache } from './cache';
 
 /** Advice and the best time move with the clock, with no event to say so. */
 const ADVICE_LIFETIME = 5 * MINUTE;
 
-export function usePlacePage(id: string): UseQueryResult<PlacePage> {
+export function usePlacePage(id: string): UseQueryResult<DatedPlacePage> {
   return useQuery({
     queryKey: cacheKeys.place(id),
     refetchInterval: ADVICE_LIFETIME,
     queryFn: async ({ signal }) => {
       const page = await request(getPlace, { params: { id }, signal });
       const known = cache.getQueryData<PlacePage>(cacheKeys.place(id));
-      return known ? { ...page, place: withLevel(page.place, known.place) } : page;
+      const place = known ? withLevel(page.place, known.place) : page.place;
+      return { ...page, place, asOf: serverNow() };
     },
   });
 }

@@ -1,0 +1,1 @@
+export { CityStep as default } from '@/components/entry/city-step';

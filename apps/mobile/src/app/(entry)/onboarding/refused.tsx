@@ -1,0 +1,1 @@
+export { RefusedStep as default } from '@/components/entry/refused-step';

@@ -1,0 +1,1 @@
+export { CodeStep as default } from '@/components/entry/code-step';
