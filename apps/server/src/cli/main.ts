@@ -1,10 +1,12 @@
 import { Command } from 'commander';
+import { countCommand } from './count';
 import { describeFailure } from './describe-failure';
 import { serveCommand } from './serve';
 
 const program = new Command('live-venue-crowd')
   .description('Live crowd levels from on-device head counts')
-  .addCommand(serveCommand());
+  .addCommand(serveCommand())
+  .addCommand(countCommand());
 
 try {
   await program.parseAsync();

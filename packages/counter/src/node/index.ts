@@ -1,2 +1,3 @@
+export { countPath } from './count-path';
 export { type CounterFolders, loadCounter } from './load-counter';
-export { listPictures, PICTURE_LIMITS, PictureError, readPicture } from './pictures';
+export { PictureError, readPicture } from './pictures';
