@@ -1,3 +1,7 @@
+export * from './avatar/accessories';
+export * from './avatar/palettes';
+export * from './avatar/pixels';
+export * from './avatar/starting-avatar';
 export * from './categories';
 export * from './cities';
 export * from './geo';

@@ -1,4 +1,4 @@
-import { ADULT_AGE, createUser, isAdult } from '@crowd/core';
+import { ADULT_AGE, createUser, isAdult, startingAvatar } from '@crowd/core';
 import { newId } from '../db/ids';
 import { transact } from '../db/transact';
 import { Refusal } from '../http/refusal';
@@ -20,7 +20,7 @@ export default route(createUser, async ({ context, session, body }) => {
   const row = await transact(context, async ({ db }) => {
     const id = newId();
     const createdAt = new Date(now);
-    const avatar = { avatarPixels: '0'.repeat(256), avatarUpdatedAt: createdAt };
+    const avatar = { avatarPixels: startingAvatar(id), avatarUpdatedAt: createdAt };
     const user = await db
       .insertInto('users')
       .values({ ...body, ...avatar, id, email, createdAt })

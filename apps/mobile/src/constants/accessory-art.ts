@@ -1,0 +1,35 @@
+import type { AccessoryId } from '@crowd/core';
+
+/** Rows of hex digits in the standard palette, from row `top` down. A dot is clear. */
+export const ACCESSORY_ART: Partial<Record<AccessoryId, { top: number; rows: string[] }>> = {
+  santa_hat: {
+    top: 0,
+    rows: [
+      '.......7777.....',
+      '.....77777777...',
+      '....77777777711.',
+      '...777777777.11.',
+      '..111111111111..',
+      '..111111111111..',
+    ],
+  },
+  party_hat: {
+    top: 0,
+    rows: [
+      '.......11.......',
+      '.......77.......',
+      '......dddd......',
+      '.....777777.....',
+      '....dddddddd....',
+    ],
+  },
+  crown: {
+    top: 1,
+    rows: ['...8...88...8...', '...98.8998.89...', '...9999779999...', '...8888888888...'],
+  },
+  shades: { top: 7, rows: ['..000000000000..', '...0100..0100...', '....00....00....'] },
+  heart_shades: {
+    top: 6,
+    rows: ['..77.77..77.77..', '..717777771777..', '...777....777...', '....7......7....'],
+  },
+};
