@@ -6,6 +6,8 @@ import { createMailer, type Mailer } from './mail/mailer';
 import { CityLists } from './places/city-lists';
 import { Bus } from './realtime/bus';
 import type { Settings } from './settings';
+import { shippedFiles } from './shipped-files';
+import { loadCatalogue } from './venues/load-catalogue';
 
 /** Everything that a route, job or command works with. */
 export interface Context {
@@ -22,9 +24,12 @@ export interface Context {
   close(): Promise<void>;
 }
 
-export type Replacements = Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'demo'>>;
+export type Replacements = Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'demo'>> & {
+  /** A folder to load in place of the built-in catalogue; null loads none. */
+  catalogue?: string | null;
+};
 
-/** Opens the database and brings it up to date. */
+/** Opens the database and brings it up to date, the catalogue included. */
 export async function openContext(
   settings: Settings,
   replacements: Replacements = {},
@@ -32,7 +37,7 @@ export async function openContext(
   const { clock = systemClock, log = createLog(settings.production), demo = false } = replacements;
   const db = await openDatabase(settings);
   const bus = new Bus(settings.databaseUrl, log);
-  return {
+  const context: Context = {
     settings,
     clock,
     log,
@@ -47,4 +52,12 @@ export async function openContext(
       await db.destroy();
     },
   };
+  const { catalogue = shippedFiles.catalogue } = replacements;
+  try {
+    if (catalogue) await loadCatalogue(context, catalogue);
+  } catch (error) {
+    await context.close();
+    throw error;
+  }
+  return context;
 }

@@ -65,6 +65,7 @@ export class TestServer {
     this.running = await startServer(readSettings(settings), {
       clock: this.clock,
       mailer: env?.SMTP_URL ? undefined : inbox,
+      catalogue: null,
       ...replacements,
     });
     this.url = this.running.url;

@@ -39,4 +39,12 @@ export default [
   `create index places_by_city on places (city)`,
   `create index places_with_a_level on places (city, category, lat) where level <> 'unknown'`,
   `create index places_by_next_change on places (next_change_at) where next_change_at is not null`,
+
+  `create table place_records (
+    key text primary key,
+    place_id text not null references places on delete cascade,
+    record jsonb not null
+  )`,
+  `create index place_records_by_place on place_records (place_id)`,
+  `create table loaded_catalogue (fingerprint text not null)`,
 ];

@@ -1,0 +1,57 @@
+import type { Category } from '@crowd/core';
+import { anyPhrase } from '../text';
+
+/** Words by which a name shows its category. */
+export const SHOWS: Record<Category, RegExp> = {
+  gym: anyPhrase(
+    '\\w*gyms?, gymnasium, \\w*fitness, crossfit, fit, muscles?, health club, workout',
+  ),
+  cafe: anyPhrase(`\\w*caff?es?, kaff?e, \\w*coff?ee\\w*, koff?(ee|ie|e), kaapi, espresso, roaster(s|y),
+    bistro, tea (lounge|room), कैफे, कॅफे, ಕೆಫೆ`),
+  pub: anyPhrase(`bars?, \\w*restr?obar, (gastro|brew)?pub, tap ?(room|house), brew(ery|ing|house|works),
+    beer ?(cafe|garden|house|factory), cocktails?, tavern, taverna, permit room, shack, lounge, बार, ಬಾರ್`),
+  party: anyPhrase(`night ?club, super ?club, disco(theque)?, night ?life, (comedy|laugh) club,
+    karaoke (bar|[ck]lub), club (and )?lounge, ^club \\w+( \\w+)?$`),
+};
+
+/** What the name says the place is, whatever else it says. */
+export const NEVER_A_VENUE = anyPhrase(`
+  cyber ?(cafe|caffe|zone|point|net|world), internet, net cafe, gaming, xerox, computers?,
+  canteen, mess, cafeteria$, food court, cloud kitchen, home cooked, cater(ers?|ing), tiff[ie]ns?,
+  (tea|chai|coffee|juice|pan|food|snacks?|cigarette) stall, stall$, tapa?ri, amr[iu]t+ul+ya, chaha,
+  chai ?wall?a+h?, tea (shop|point|cent(re|er)|depot|store|corner|hotel|company|traders?), nagori,
+  soda (pub|shop|hub), (juice|lassi|salad|snack|sandwich|milk|dessert|oxygen|nail|momos?|dosa) bar,
+  bar b q(ue)?, bar of, cold ?drinks?, coldrinks?, milk (booth|parlour|cent(re|er)),
+  wines$, wine (shop|store|mart), beer (shop+(e|ee|y|ie)?|store), liquor (shop|store|mart), mrp,
+  de?shi (bar|daru), country (bar|liquor), dance bar, ladies bar, orchestra,
+  (banquets?|party|wedding|marriage|function|community|convention) (halls?|cent(re|er)|palace),
+  banquets?$, ballroom, kalyana?, mantapa, mandap, lawns?$,
+  music (shop|store|house|cent(re|er)|school), (dance|yoga|karaoke) (studio|zone|class), classes,
+  school$, school of, institute, college, university, hostel$, clinic, salon$, spa$, pharmacy,
+  (pvt|private) (ltd|limited), ltd, llp, enterprises?, traders?, distributors?, suppliers?,
+  bar (council|association), (lions?|rotary|police|fans?|officers|cricket) club, gymkhana,
+  (airport|vip|business|departure|arrival|executive|platinum|premium|t[12]|travel|club) lounge$,
+  (beauty|hair|spa|nail|dental|skin|makeup) lounge, near me, ^best (cafe|bar|pub|restaurant)s? in,
+  (gb|g b) road$, (open|outdoor|open air) gym, calisthenics park`);
+
+/** Trades that get filed as cafés or bars. They pass if the name also shows a venue. */
+export const OTHER_TRADE = anyPhrase(`
+  \\w*juices?, cane, lassi, (milk)?shakes?, coconut, ice ?creams?, kulfi, falooda, sweets?, mithai\\w*,
+  mishta\\w*, bakery, bakers?, bakes, cakes?, pastry, pastries, confectioner[sy], condiments?, chaats?,
+  snacks?, refreshments?, fast food, dhaba, darshini, bhavan, upahara?, sagar, idli, dosa, biryani,
+  parath?a, thali, momos?, mo mo, shawarma, rolls?, vada ?pav, pizzas?, burgers?, chinese, foods?,
+  restaurant, hotel, lunch home, veg, vegetarian, mcdonalds, kfc, subway, dominos, stores?, mart,
+  tea (house|time|and|co), thela, milk, dairy, nandini, amul, wellness, yoga\\w*, pilates, zumba,
+  dance, surf, academy, swimming, badminton, physio\\w*, club ?house, apartments?, residency, resort`);
+
+/** A "cafe" of this sort serves meals to a queue; nobody goes to sit there. */
+export const EATERY =
+  anyPhrase(`udupi, udipi, south indian, brahmins?, dhaba, darshini, bhavan, biryani,
+  hotel, restaurants?, veg, fast food, meals, sri, shri, shree, sree, malabars?, kerala, madras, chennai`);
+
+export const SAYS_CLOSED = anyPhrase(
+  'closed down, (permanently|now|temporarily) closed, closed$, shut down',
+);
+
+/** OpenStreetMap cuisines that alone make an "amenity=cafe" a counter or a shop. */
+export const COUNTER_CUISINES = /^((juice|ice_cream|shake|lassi|fast_food|south_indian|chaat);?)+$/;
