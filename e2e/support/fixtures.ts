@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { shippedFiles } from '../../apps/server/src/shipped-files';
 import { FRIDAY_EVENING, TestClock } from '../../apps/server/src/testing/test-clock';
 import { TestServer } from '../../apps/server/src/testing/test-server';
 import { openPhone, type PhoneOptions } from './phone';
@@ -15,7 +16,10 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   server: async ({}, provide) => {
-    const server = await TestServer.start({ clock: new TestClock(FRIDAY_EVENING, true) });
+    const server = await TestServer.start({
+      clock: new TestClock(FRIDAY_EVENING, true),
+      replacements: { catalogue: shippedFiles.catalogue },
+    });
     await provide(server);
     await server.close();
   },
