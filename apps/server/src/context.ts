@@ -5,6 +5,7 @@ import { createLog, type Log } from './log';
 import { createMailer, type Mailer } from './mail/mailer';
 import { CityLists } from './places/city-lists';
 import { Bus } from './realtime/bus';
+import { CitySearches } from './search/city-searches';
 import type { Settings } from './settings';
 import { shippedFiles } from './shipped-files';
 import { loadCatalogue } from './venues/load-catalogue';
@@ -19,6 +20,7 @@ export interface Context {
   mailer: Mailer;
   sessions: Sessions;
   cityLists: CityLists;
+  citySearches: CitySearches;
   /** Set only by the demo, whose people and counts are simulated. */
   demo: boolean;
   close(): Promise<void>;
@@ -47,6 +49,7 @@ export async function openContext(
     mailer: replacements.mailer ?? createMailer(settings),
     sessions: new Sessions(db, clock, bus),
     cityLists: new CityLists(db, clock, bus),
+    citySearches: new CitySearches(db, bus),
     async close() {
       await bus.close();
       await db.destroy();

@@ -5,3 +5,4 @@ export { factsOf } from './merge/facts';
 export { Register, type Outcome, type Venue } from './merge/register';
 export { RefusedFile, SKIP_REASONS, type Problem, type SkipReason } from './read/row';
 export type { PlaceFacts, Source, VenueRecord } from './record';
+export { PlaceSearch, type Searchable } from './search/place-search';

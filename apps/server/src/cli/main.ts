@@ -2,10 +2,12 @@ import { Command } from 'commander';
 import { countCommand } from './count';
 import { describeFailure } from './describe-failure';
 import { serveCommand } from './serve';
+import { venuesCommand } from './venues';
 
 const program = new Command('live-venue-crowd')
   .description('Live crowd levels from on-device head counts')
   .addCommand(serveCommand())
+  .addCommand(venuesCommand())
   .addCommand(countCommand());
 
 try {

@@ -17,7 +17,7 @@ export const GENERIC_WORDS = wordSet(`
 const PLACEHOLDERS =
   /^(unnamed|unknown|no name|noname|none|null|n a|na|test|yes|no|tbd|not? sure|nor sure|internet|public gym|open gym|(cafe|bar|pub|gym|restaurant)s \d+)$/;
 const ONLY_ITS_KIND =
-  /^(the |a )?((cafe|coffee|tea|chai|bar|pub|restaurant|rest|gym|fitness|night|club|nightclub|lounge|shop|centre|center|beer|family|and|n)s?( |$))+$/;
+  /^(the |a )?((cafe|coffee|tea|chai|bar|pub|restaurant|rest|gym|fitness|night|club|nightclub|lounge|shop|centre|center|family|and|n)s?( |$))+$/;
 
 // Not the joiners, which Indian scripts spell with.
 const INVISIBLE = /(?![\u200c\u200d])[\p{Cf}\p{Cs}\p{Co}]|\p{Extended_Pictographic}|\ufe0f/gu;
