@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category, CITIES, type City } from '@crowd/core';
 import { z } from 'zod';
 import { cityAt, GEOGRAPHY } from '../geography';
+import { weeklyHours } from '../hours';
 
 /** Best first. The last is a record from a mix of the two that does not say which it is. */
 const POSITION_SOURCES = ['osm', 'overture', 'osm-or-overture'] as const;
@@ -64,7 +65,10 @@ const cells = z.object({
   ),
   branch: optional,
   floor: optional,
-  openingHours: optional,
+  openingHours: optional.refine(
+    (hours) => hours === null || weeklyHours(hours) !== null,
+    'is not a usual week in OpenStreetMap’s syntax, such as Mo-Su 12:00-01:00',
+  ),
 });
 
 export const COLUMNS = cells.keyof().options;

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CITIES, type City, CITY_CODES } from '@crowd/core';
@@ -46,8 +47,11 @@ export function catalogueFileName(city: City): string {
 }
 
 function readRows(file: string): Row[] {
+  const bytes = readFileSync(file);
+  if (bytes.length === 0) throw new CatalogueError(`${file}: the file is empty`);
+  if (!isUtf8(bytes)) throw new CatalogueError(`${file}: save it as "CSV UTF-8"`);
   try {
-    return parse<Row, Row['cells']>(readFileSync(file), {
+    return parse<Row, Row['cells']>(bytes, {
       bom: true,
       trim: true,
       record_delimiter: ['\r\n', '\n'],

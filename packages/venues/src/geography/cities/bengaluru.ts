@@ -75,7 +75,7 @@ export const BENGALURU: CitySheet = {
     Madiwala, Madivala, SG Palya | 12.926 77.613, 12.932 77.606
     Bommanahalli, Hongasandra | 12.902 77.622, 12.898 77.627, 12.911 77.624
     Kudlu, Singasandra, Hosa Road | 12.889 77.656, 12.895 77.640, 12.873 77.664
-    Electronic City, E-City | 12.853 77.668, 12.853 77.656
+    Electronic City, E-City | 12.859 77.661, 12.853 77.656, 12.853 77.668
     Begur, Akshaya Nagar | 12.878 77.621, 12.874 77.612
     Bannerghatta Road, Arekere, Hulimavu, Bilekahalli | 12.886 77.606, 12.876 77.602, 12.899 77.610, 12.855 77.585
     Kanakapura Road, Konanakunte, Anjanapura | 12.879 77.570, 12.870 77.536, 12.858 77.564, 12.898 77.570

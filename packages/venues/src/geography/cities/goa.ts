@@ -29,8 +29,8 @@ export const GOA: CitySheet = {
   mainAreas: `
     Anjuna | 15.576 73.742, 15.584 73.742, 15.582 73.751, 15.567 73.751
     Vagator, Ozran, Little Vagator | 15.597 73.741, 15.594 73.735, 15.597 73.748
-    Assagao, Assagaon | 15.606 73.769
-    Baga, Tito's Lane | 15.556 73.752, 15.563 73.748
+    Assagao, Assagaon | 15.606 73.769, 15.595 73.760, 15.596 73.779
+    Baga, Tito's Lane | 15.556 73.752, 15.563 73.748, 15.565 73.751
     Calangute | 15.544 73.767, 15.543 73.758, 15.534 73.764
     Candolim | 15.511 73.771, 15.517 73.763, 15.507 73.766
     Panaji, Panjim, Fontainhas, Altinho | 15.477 73.819, 15.496 73.831, 15.497 73.825
@@ -51,12 +51,12 @@ export const GOA: CitySheet = {
     Agonda | 15.042 74.002, 15.041 73.989
     Benaulim | 15.258 73.936, 15.255 73.920
     Mapusa, Mapuca, Mhapsa | 15.602 73.815
-    Siolim | 15.625 73.782, 15.635 73.776
+    Siolim | 15.625 73.782, 15.635 73.776, 15.616 73.756
     Arpora | 15.571 73.766
     Parra | 15.571 73.785
     Saligao, Sangolda | 15.545 73.791, 15.550 73.807, 15.528 73.812
     Nerul, Reis Magos | 15.507 73.790, 15.507 73.815
-    Porvorim, Socorro | 15.555 73.831, 15.516 73.837, 15.538 73.853
+    Porvorim, Socorro | 15.555 73.831, 15.516 73.837, 15.538 73.853, 15.531 73.825, 15.521 73.828
     Aldona, Moira | 15.591 73.872, 15.597 73.842, 15.566 73.857
     Thivim, Tivim, Colvale | 15.625 73.856, 15.638 73.826, 15.622 73.896
     Keri, Querim, Tiracol | 15.725 73.687
@@ -89,7 +89,7 @@ export const GOA: CitySheet = {
     Betul, Assolna, Velim | 15.154 73.964, 15.133 73.963, 15.180 73.974
     Cabo de Rama, Cola | 15.083 73.967
     Chaudi, Canacona | 15.031 74.065, 15.026 74.141
-    Galgibaga, Poinguinim, Loliem | 14.981 74.095, 14.935 74.080
+    Galgibaga, Poinguinim, Loliem | 14.962 74.049, 14.981 74.095, 14.935 74.080
     Quepem | 15.205 74.074, 15.102 74.123, 15.066 74.042
     Curchorem, Sanvordem | 15.242 74.116
     Sanguem | 15.228 74.152, 15.155 74.101

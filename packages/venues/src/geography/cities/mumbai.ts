@@ -28,7 +28,7 @@ export const MUMBAI: CitySheet = {
     19.1933 72.7787, 19.2030 72.7811, 19.2053 72.7771, 19.2146 72.7783, 19.2209 72.7738
   `,
   mainAreas: `
-    Bandra West, Bandra, Pali Hill, Bandstand, Carter Road, Hill Road | 19.061 72.831, 19.064 72.829, 19.050 72.825, 19.054 72.831, 19.061 72.836, 19.067 72.824
+    Bandra West, Bandra, Pali Hill, Bandstand, Carter Road, Hill Road | 19.061 72.831, 19.064 72.829, 19.050 72.825, 19.054 72.831, 19.061 72.836, 19.067 72.824, 19.065 72.834
     Khar, Khar West, Khar Danda | 19.070 72.834, 19.074 72.826, 19.070 72.839
     BKC, Bandra Kurla Complex | 19.063 72.862, 19.068 72.869
     Lower Parel, Kamala Mills, Todi Mills, Phoenix Palladium | 18.999 72.827, 18.996 72.824, 19.004 72.827
