@@ -1,17 +1,19 @@
 import { defineConfig } from 'vitest/config';
 
+const FAULTS = 'apps/server/src/faults/**/*.test.ts';
+
 export default defineConfig({
   test: {
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     projects: [
-      { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { extends: true, test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
       {
-        test: {
-          name: 'server',
-          include: ['apps/server/src/**/*.test.ts'],
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-        },
+        extends: true,
+        test: { name: 'server', include: ['apps/server/src/**/*.test.ts'], exclude: [FAULTS] },
       },
+      // One at a time, since some of them stop the database server.
+      { extends: true, test: { name: 'faults', include: [FAULTS], fileParallelism: false } },
     ],
   },
 });

@@ -24,6 +24,16 @@ function parseJsonBodies(app: FastifyInstance): void {
   );
 }
 
+/** Else a keep-alive connection that was busy when closing began would hold the server open. */
+function hangUpWhileDraining(app: FastifyInstance): void {
+  let draining = false;
+  app.addHook('preClose', async () => void (draining = true));
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (draining) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
@@ -39,6 +49,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.setNotFoundHandler((_request, reply) => sendError(context, notFound('address'), reply));
   app.decorateRequest('session', null);
   parseJsonBodies(app);
+  hangUpWhileDraining(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, new Date(context.clock.now()).toISOString());

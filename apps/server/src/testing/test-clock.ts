@@ -1,11 +1,7 @@
+import { FRIDAY_EVENING } from '@crowd/core/testing';
 import type { Clock } from '../clock';
 
-/** An instant on India's clock, such as `ist('2027-01-08 19:00')`. */
-export function ist(wallClock: string): number {
-  return Date.parse(`${wallClock.replace(' ', 'T')}+05:30`);
-}
-
-export const FRIDAY_EVENING = ist('2027-01-08 19:00');
+export { FRIDAY_EVENING, ist } from '@crowd/core/testing';
 
 /** Stands still unless moved, or made with `running` for tests in which an app watches it. */
 export class TestClock implements Clock {
