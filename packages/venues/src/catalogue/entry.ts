@@ -5,7 +5,7 @@ import { weeklyHours } from '../hours';
 
 /** Best first. The last is a record from a mix of the two that does not say which it is. */
 const POSITION_SOURCES = ['osm', 'overture', 'osm-or-overture'] as const;
-export type PositionSource = (typeof POSITION_SOURCES)[number];
+type PositionSource = (typeof POSITION_SOURCES)[number];
 
 export interface CatalogueEntry {
   /** Unique over all cities, and never changed: it finds the same place after a rename or a move. */

@@ -1,2 +1,2 @@
-export { type CatalogueEntry, type PositionSource } from './entry';
+export { type CatalogueEntry } from './entry';
 export { CatalogueError, readCatalogue } from './read-catalogue';

@@ -1,3 +1,3 @@
-export type { Area, CityGeography } from './city-sheet';
+export type { Area } from './city-sheet';
 export { GEOGRAPHY } from './geography';
 export { areaAt, cityAt } from './locate';
