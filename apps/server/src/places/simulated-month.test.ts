@@ -49,7 +49,7 @@ test('level, capacity, profile and advice match a plain reference over a month, 
   const roll = (sides) => dice.pop() % sides;
   const places = [await server.addPlace(), await server.addPlace({ category: 'pub' })];
   const accepted = new Map(places.map((place) => [place, []]));
-  const people = await server.signUpMany(12);
+  const people = await server.signUpMany(30);
   const seen = new Set();
 
   async function compare(place) {
@@ -73,7 +73,7 @@ test('level, capacity, profile and advice match a plain reference over a month, 
 
   async function scan(place) {
     const now = server.clock.now();
-    const count = roll(15) === 0 ? 200 + roll(300) : roll(DEFAULTS[place.category]);
+    const count = roll(10) === 0 ? 200 + roll(300) : roll(DEFAULTS[place.category]);
     const { status, body } = await people[roll(people.length)].scan(place, count);
     if (status !== 201) return expect(['cooldown', 'daily_limit']).toContain(body.code);
     const recent = within(accepted.get(place), now, 30 * MINUTE);
@@ -87,7 +87,7 @@ test('level, capacity, profile and advice match a plain reference over a month, 
     if (day % 10 === 9) await server.restart();
     server.clock.set(ist('2027-01-09 22:00') + day * DAY);
     for (let step = 0; step < 16; step++) {
-      server.clock.advance([0, 1, 2, 5, 5, 10, 15, 30][roll(8)] * MINUTE);
+      server.clock.advance([0, 1, 1, 2, 2, 5, 5, 15, 30][roll(9)] * MINUTE);
       const place = places[Math.min(1, roll(4))];
       if (roll(4) > 0) await scan(place);
       await compare(place);
