@@ -6,3 +6,4 @@ export { Register, type Outcome, type Venue } from './merge/register';
 export { RefusedFile, SKIP_REASONS, type Problem, type SkipReason } from './read/row';
 export type { PlaceFacts, Source, VenueRecord } from './record';
 export { PlaceSearch, type Searchable } from './search/place-search';
+export { squash } from './text';

@@ -19,6 +19,10 @@ export function squash(text: string): string {
   return wordsOf(text).join('');
 }
 
+export function digitsOf(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
 /** Tests folded text for any of the comma-separated phrases, each a pattern of whole words. */
 export function anyPhrase(phrases: string): RegExp {
   const choices = phrases.split(',').map((phrase) => phrase.trim());

@@ -15,12 +15,12 @@ const ENTRIES: [Category, Entry[]][] = [
   [
     'cafe',
     [
-      ['Cafe Coffee Day', '(caff?e)?coff?ee?day(ccd|e?xpress|lounge|square)?|ccd', ['CCD']],
+      ['Cafe Coffee Day', '(caff?e)?coff?ee?day(ccd|e?xpress|lounge|square)?|ccd(cafe)?', ['CCD']],
       ['Starbucks', '(tata)?starbucks?(coffee|cafe)?'],
-      ['Third Wave Coffee', '(the)?(third|3rd)wave(coffee|cafe)?(roasters?)?'],
+      ['Third Wave Coffee', '(the)?(third|3rd)wave(coffee|cafe)?(roasters?|shop)?'],
       ['Blue Tokai', '(the)?bluetokai(coffee|cafe)?(roasters?)?', ['Blue Tokai Coffee Roasters']],
-      ['Costa Coffee', 'costa(coffee|cafe)'],
-      ['Barista', '(cafe)?barista(coffee(house|shop)?|cafe|lavazza)?'],
+      ['Costa Coffee', 'costa(coffee|cafe)', ['Costa']],
+      ['Barista', '(cafe)?barista(coffee(house|shop)?|cafe|lavazza|creme|dinn?er)?(espressobar)?'],
       ['Chaayos', 'chaa?yos(cafe)?'],
       ['Chai Point', 'chaipoint'],
       ['Chai Sutta Bar', 'chaisuttabar'],
@@ -68,12 +68,18 @@ const CHAINS = ENTRIES.flatMap(([category, entries]) =>
     spellings: new RegExp(`^(?:${spellings})$`),
   })),
 );
+/** "Cult" alone is the chain, but "Cult Lounge" is not. */
+const BY_OTHER_NAME = new Map(
+  CHAINS.flatMap(({ chain }) => chain.otherNames.map((name) => [squash(name), chain])),
+);
 const ANY_SPELLING = new RegExp(CHAINS.map(({ spellings }) => spellings.source).join('|'));
 /** No spelling above has more words. */
 const MAX_WORDS = 7;
 
 /** The chain that a name starts with, and the rest: "Starbucks - Juhu" leaves "Juhu". */
 export function findChain(name: string): { chain: Chain; rest: string } | null {
+  const known = BY_OTHER_NAME.get(squash(name));
+  if (known) return { chain: known, rest: '' };
   const parts = name.split(/(?<=[\s,|(–-])/);
   for (let count = Math.min(parts.length, MAX_WORDS); count > 0; count--) {
     const head = squash(parts.slice(0, count).join(''));

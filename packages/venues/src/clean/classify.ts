@@ -3,7 +3,14 @@ import type { Problem, SourceRow } from '../read/row';
 import { fold } from '../text';
 import { findChain } from './chains';
 import { kindOf, type Kind } from './kinds';
-import { COUNTER_CUISINES, EATERY, NEVER_A_VENUE, OTHER_TRADE, SHOWS } from './name-clues';
+import {
+  COUNTER_CUISINES,
+  EATERY,
+  LICENSED,
+  NEVER_A_VENUE,
+  OTHER_TRADE,
+  SHOWS,
+} from './name-clues';
 
 /** Which categories a name may turn a place into, in order of preference. */
 const NEIGHBOURS: Record<Category | 'eatery', Category[]> = {
@@ -35,7 +42,9 @@ export function classify(
     return shown ?? { reason: kind.category ? 'unsupported' : 'other_kind', detail };
   }
   // Whoever wrote a list chose its categories. A mapper's "cafe" is often just the nearest tag.
-  if (shown || row.source === 'list') return kind.category;
+  if (row.source === 'list') return kind.category;
+  if (kind.category === 'cafe' && shown === 'pub' && LICENSED.test(folded)) return shown;
+  if (shown) return kind.category;
   const trade = otherTrade(kind.category, folded, row.cuisine);
   return trade ? { reason: 'not_a_venue', detail: trade } : kind.category;
 }
@@ -50,7 +59,8 @@ function categoryShown(kind: Kind, folded: string): Category | undefined {
 }
 
 function otherTrade(category: Category, folded: string, cuisine = ''): string | undefined {
-  if (category === 'cafe' && COUNTER_CUISINES.test(cuisine.slice(0, 100))) return cuisine;
+  const isCounter = cuisine.split(';').every((served) => COUNTER_CUISINES.has(served));
+  if (category === 'cafe' && isCounter) return cuisine;
   const trade = OTHER_TRADE.exec(folded)?.[0].trim();
   // In India many a licensed bar is called a hotel or a restaurant.
   return category === 'pub' && (trade === 'hotel' || trade === 'restaurant') ? undefined : trade;

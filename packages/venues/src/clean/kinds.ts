@@ -31,11 +31,15 @@ const TABLE: [Category | null, Kind['trust'], string][] = [
   [
     'pub',
     'firm',
-    `gastropub irish_pub brewpub microbrewery taproom biergarten beer_garden beach_bar
-    speakeasy dive_bar whiskey_bar sake_bar tiki_bar gay_bar piano_bar champagne_bar cocktail_bar
+    `irish_pub brewpub microbrewery taproom biergarten beer_garden beach_bar
+    speakeasy dive_bar whiskey_bar sake_bar tiki_bar gay_bar piano_bar champagne_bar
     restobar resto_bar shack beach_shack`,
   ],
-  ['pub', 'loose', 'pub bar lounge brewery beer_bar wine_bar sports_bar hotel_bar hookah_bar'],
+  [
+    'pub',
+    'loose',
+    'pub bar gastropub cocktail_bar lounge brewery beer_bar wine_bar sports_bar hotel_bar hookah_bar',
+  ],
   ['pub', 'maybe', 'bar_and_grill_restaurant tapas_bar'],
   [
     'party',

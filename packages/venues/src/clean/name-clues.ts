@@ -1,10 +1,10 @@
 import type { Category } from '@crowd/core';
-import { anyPhrase } from '../text';
+import { anyPhrase, wordSet } from '../text';
 
 /** Words by which a name shows its category. */
 export const SHOWS: Record<Category, RegExp> = {
   gym: anyPhrase(
-    '\\w*gyms?, gymnasium, \\w*fitness, crossfit, fit, muscles?, health club, workout',
+    '\\w*gyms?, gymnasium, \\w*fitness, crossfit, fit, muscles?, health club, workout, strength',
   ),
   cafe: anyPhrase(`\\w*caff?es?, kaff?e, \\w*coff?ee\\w*, koff?(ee|ie|e), kaapi, espresso, roaster(s|y),
     bistro, tea (lounge|room), कैफे, कॅफे, ಕೆಫೆ`),
@@ -19,18 +19,20 @@ export const NEVER_A_VENUE = anyPhrase(`
   cyber ?(cafe|caffe|zone|point|net|world), internet, net cafe, gaming, xerox, computers?,
   canteen, mess, cafeteria$, food court, cloud kitchen, home cooked, cater(ers?|ing), tiff[ie]ns?,
   (tea|chai|coffee|juice|pan|food|snacks?|cigarette) stall, stall$, tapa?ri, amr[iu]t+ul+ya, chaha,
-  chai ?wall?a+h?, tea (shop|point|cent(re|er)|depot|store|corner|hotel|company|traders?), nagori,
-  soda (pub|shop|hub), (juice|lassi|salad|snack|sandwich|milk|dessert|oxygen|nail|momos?|dosa) bar,
+  cha(i|h) ?wall?(a+h?|e), chai (gaadi|thela|kada), tea (shop|point|cent(re|er)|depot|store|corner|hotel|company|traders?), nagori,
+  soda (pub|shop|hub), (juice|lassi|ice cream|salad|snack|sandwich|milk|dessert|oxygen|nail|momos?|dosa) bar,
   bar b q(ue)?, bar of, cold ?drinks?, coldrinks?, milk (booth|parlour|cent(re|er)),
-  wines$, wine (shop|store|mart), beer (shop+(e|ee|y|ie)?|store), liquor (shop|store|mart), mrp,
+  wines$, wh?ine (shop|store|mart), beer (shop+(e|ee|y|ie)?|store), liquor (shop|store|mart), ^mrp, at mrp,
   de?shi (bar|daru), country (bar|liquor), dance bar, ladies bar, orchestra,
   (banquets?|party|wedding|marriage|function|community|convention) (halls?|cent(re|er)|palace),
   banquets?$, ballroom, kalyana?, mantapa, mandap, lawns?$,
-  music (shop|store|house|cent(re|er)|school), (dance|yoga|karaoke) (studio|zone|class), classes,
-  school$, school of, institute, college, university, hostel$, clinic, salon$, spa$, pharmacy,
+  music (shop|store|house|cent(re|er)|school), karaoke studio, studio karaoke, classes,
+  (school|college|university|institute|academy|hostel)$, school of, vidyalaya,
+  (juices?|lassi|ice ?cream|sweets?|coffee) (cent(re|er)|corner$|parlou?r|depot|mart|works$|powder),
+  juice (shop|point), clinic, salon$, spa$, pharmacy,
   (pvt|private) (ltd|limited), ltd, llp, enterprises?, traders?, distributors?, suppliers?,
   bar (council|association), (lions?|rotary|police|fans?|officers|cricket) club, gymkhana,
-  (airport|vip|business|departure|arrival|executive|platinum|premium|t[12]|travel|club) lounge$,
+  (airport|visa|media|vip|business|departure|arrival|executive|platinum|premium|t[12]|travel|club) lounge$,
   (beauty|hair|spa|nail|dental|skin|makeup) lounge, near me, ^best (cafe|bar|pub|restaurant)s? in,
   (gb|g b) road$, (open|outdoor|open air) gym, calisthenics park`);
 
@@ -38,10 +40,14 @@ export const NEVER_A_VENUE = anyPhrase(`
 export const OTHER_TRADE = anyPhrase(`
   \\w*juices?, cane, lassi, (milk)?shakes?, coconut, ice ?creams?, kulfi, falooda, sweets?, mithai\\w*,
   mishta\\w*, bakery, bakers?, bakes, cakes?, pastry, pastries, confectioner[sy], condiments?, chaats?,
-  snacks?, refreshments?, fast food, dhaba, darshini, bhavan, upahara?, sagar, idli, dosa, biryani,
+  snacks?, refreshments?, fast food, dhaba, darshini, upahara?, sagar, idli, dosa, biryani,
   parath?a, thali, momos?, mo mo, shawarma, rolls?, vada ?pav, pizzas?, burgers?, chinese, foods?,
   restaurant, hotel, lunch home, veg, vegetarian, mcdonalds, kfc, subway, dominos, stores?, mart,
-  tea (house|time|and|co), thela, milk, dairy, nandini, amul, wellness, yoga\\w*, pilates, zumba,
+  tea (house|and|co|master), thela, milk, dairy, nandini, amul, wellness, \\w*yoga\\w*, pilates,
+  biriyani, bh[au][vw]an, darbar, \\w+darshini, udupi\\w*, iyengars?, \\w+wall?a, chat, curry, thai, wok,
+  pizzeria, waffles?, donuts?, desserts?, gelato, cookies?, fries, bazaar, fruits?, bekary, shop$,
+  frozen bottle, polar bear, ibaco, whsmith, meditation, ayurved\\w*, arogya, asana, iskcon, care,
+  college, university, institute, sports cent(re|er), zumba,
   dance, surf, academy, swimming, badminton, physio\\w*, club ?house, apartments?, residency, resort`);
 
 /** A "cafe" of this sort serves meals to a queue; nobody goes to sit there. */
@@ -49,9 +55,13 @@ export const EATERY =
   anyPhrase(`udupi, udipi, south indian, brahmins?, dhaba, darshini, bhavan, biryani,
   hotel, restaurants?, veg, fast food, meals, sri, shri, shree, sree, malabars?, kerala, madras, chennai`);
 
+/** Only a licensed bar calls itself this, however it was tagged. */
+export const LICENSED = anyPhrase('restr?o ?bar, bar (and )?rest\\w+, restaurant (and )?bar');
+
 export const SAYS_CLOSED = anyPhrase(
   'closed down, (permanently|now|temporarily) closed, closed$, shut down',
 );
 
-/** OpenStreetMap cuisines that alone make an "amenity=cafe" a counter or a shop. */
-export const COUNTER_CUISINES = /^((juice|ice_cream|shake|lassi|fast_food|south_indian|chaat);?)+$/;
+/** With only these cuisines, an "amenity=cafe" is a counter or an eatery. */
+export const COUNTER_CUISINES = wordSet(`juice ice_cream shake lassi dessert waffle fast_food chaat
+  indian south_indian north_indian regional chinese thai asian biryani chicken`);

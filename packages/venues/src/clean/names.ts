@@ -1,3 +1,5 @@
+import type { City } from '@crowd/core';
+import { withoutAreaNames } from '../area-names';
 import { anyPhrase, fold, squash, wordSet, wordsOf } from '../text';
 import { findChain } from './chains';
 
@@ -6,18 +8,23 @@ const MAX_NAME_LENGTH = 80;
 /** Raw text is cut here before any pattern sees it. */
 const MAX_RAW_LENGTH = 300;
 const MAX_OTHER_NAMES = 8;
+/** A longer part after a dash or in brackets is a slogan or a remark. */
+const MAX_TAIL_WORDS = 4;
 
 /** Words that say what kind of place it is, and so cannot tell one place from another. */
 export const GENERIC_WORDS = wordSet(`
   the a and n of at by cafe cafes caffe kafe coffee tea chai shop house bar bars pub pubs restaurant
   restaurants resturant restarant rest restro resto restobar restrobar lounge kitchen bistro grill
   family dining hotel club clubs night nightclub gym gyms fitness centre center studio brewery
-  brewpub taproom roasters co company
+  brewpub taproom roasters co company new rooftop
 `);
 const PLACEHOLDERS =
   /^(unnamed|unknown|no name|noname|none|null|n a|na|test|yes|no|tbd|not? sure|nor sure|internet|public gym|open gym|(cafe|bar|pub|gym|restaurant)s \d+)$/;
 const ONLY_ITS_KIND =
   /^(the |a )?((cafe|coffee|tea|chai|bar|pub|restaurant|rest|gym|fitness|night|club|nightclub|lounge|shop|centre|center|family|and|n)s?( |$))+$/;
+
+/** "Cvsv", but not initials such as "NJAC". */
+const KEYBOARD_NOISE = /^[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{3,}$/;
 
 // Not the joiners, which Indian scripts spell with.
 const INVISIBLE = /(?![\u200c\u200d])[\p{Cf}\p{Cs}\p{Co}]|\p{Extended_Pictographic}|\ufe0f/gu;
@@ -26,7 +33,7 @@ const LATIN = /\p{Script=Latin}/u;
 const FOREIGN_WORD =
   /\S*[\p{Script=Cyrillic}\p{Script=Han}\p{Script=Hebrew}\p{Script=Hangul}]\S*/gu;
 const ADVERT = anyPhrase(`best, top, near me, nice, good, great, cheap, clean, tasty, formerly,
-  indias first, multi cuisine, pure veg, only`);
+  indias first, (cafe|bar|restaurant|gym) in, multi cuisine, pure veg, only`);
 const BREAK = /( ?\| ?| [-–—:•] ?|- | ?\(|(?<=\p{Ll}{3})\. )/u;
 
 /** One line of printable text. */
@@ -42,15 +49,19 @@ export interface CleanName {
 }
 
 /** The name to show, in Latin letters where the source has that; null if none names anything. */
-export function cleanNames(raw: string[]): CleanName | null {
-  const names = raw.map(cleanName).filter(namesSomething);
-  const main = names.find((name) => LATIN.test(name)) ?? names[0];
+export function cleanNames(city: City, raw: string[]): CleanName | null {
+  const names = raw
+    .map((name) => withoutAddress(city, cleanName(name)))
+    .filter((name) => namesSomething(name) && !isOnlyAnAddress(city, name));
+  // If a Latin name names nothing, neither does its translation.
+  const fallback = LATIN.test(raw[0] ?? '') ? undefined : names[0];
+  const main = names.find((name) => LATIN.test(name)) ?? fallback;
   if (!main) return null;
   const { chain, rest } = findChain(main) ?? {};
   const name = chain?.name ?? main;
   const others = names.filter((other) => !chain || findChain(other)?.chain !== chain);
   const otherNames = distinctNames(name, [...(chain?.otherNames ?? []), ...others]);
-  return { name, branch: rest || null, otherNames };
+  return { name, branch: rest && !isOnlyAnAddress(city, rest) ? rest : null, otherNames };
 }
 
 /** The candidates that differ from `name` and each other by more than spelling marks and spaces. */
@@ -65,7 +76,7 @@ function cleanName(raw: string): string {
     .replace(/ ?\| ?/g, ', ')
     .replace(/ ,/g, ',')
     .replace(/,(?=\p{L})/gu, ', ')
-    .replace(/\(\s*\)|^[\s,;:.–-]+|[\s,;:–-]+$|\.{2,}$/g, '')
+    .replace(/\(\s*\)|^[\s,;:.–-]+|[\s,;:/–-]+$|\.{2,}$/g, '')
     .trim();
   return withUsualCase(name.replace(/^"([^"]*)"$/, '$1'));
 }
@@ -73,8 +84,24 @@ function cleanName(raw: string): string {
 /** "Buddy's - Best Cafe in Thane" and "LaVeda. Nice rooftop" end where the praise begins. */
 function withoutAdverts(name: string): string {
   const parts = name.split(BREAK);
-  const advert = parts.findIndex((part, index) => index > 0 && ADVERT.test(fold(part)));
+  const advert = parts.findIndex(
+    (part, index) =>
+      index > 0 && (ADVERT.test(fold(part)) || wordsOf(part).length > MAX_TAIL_WORDS),
+  );
   return advert < 0 ? name : parts.slice(0, advert - 1).join('');
+}
+
+/** Every row shows its area, so "Rude Lounge - Bandra, Mumbai" is just "Rude Lounge". */
+function withoutAddress(city: City, name: string): string {
+  const tails = [...name.matchAll(/,| ?- | \(/g)].map(({ index }) => index);
+  return name.slice(
+    0,
+    tails.find((at) => isOnlyAnAddress(city, name.slice(at))),
+  );
+}
+
+function isOnlyAnAddress(city: City, text: string): boolean {
+  return withoutAreaNames(city, fold(text)) === '';
 }
 
 /** Mixed case is the owner's choice. Short words in capitals are likely initials. */
@@ -95,5 +122,6 @@ function namesSomething(name: string): boolean {
   if (name.length > MAX_NAME_LENGTH || PLACEHOLDERS.test(folded)) return false;
   // "145" and "1522" are well-known bars; "8" and a phone number are not names.
   if (/^\d+$/.test(folded)) return folded.length === 3 || folded.length === 4;
-  return wordsOf(name).join('').length > 1 && !ONLY_ITS_KIND.test(folded);
+  if (KEYBOARD_NOISE.test(name)) return false;
+  return squash(name).length > 1 && !ONLY_ITS_KIND.test(folded);
 }

@@ -1,4 +1,3 @@
-import { withoutAreaNames } from '../area-names';
 import { cityAt } from '../geography';
 import { weeklyHours } from '../hours';
 import type { Problem, SourceRow } from '../read/row';
@@ -33,8 +32,8 @@ export function toRecord(row: SourceRow): VenueRecord | Problem {
   const [rawName] = row.names;
   if (!rawName) return { reason: 'no_name' };
   if (SAYS_CLOSED.test(fold(tidy(rawName)))) return { reason: 'closed' };
-  const names = cleanNames(row.names);
-  if (!names || !withoutAreaNames(city, fold(names.name))) return { reason: 'empty_name' };
+  const names = cleanNames(city, row.names);
+  if (!names) return { reason: 'empty_name' };
   const category = classify(row, names.name);
   if (typeof category !== 'string') return category;
 

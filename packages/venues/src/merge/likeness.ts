@@ -3,7 +3,7 @@ import { distance as editDistance } from 'fastest-levenshtein';
 import { withoutAreaNames } from '../area-names';
 import { findChain } from '../clean/chains';
 import { GENERIC_WORDS } from '../clean/names';
-import { fold, squash } from '../text';
+import { digitsOf, fold, squash } from '../text';
 
 /** A name reduced to what tells it from others. */
 export interface Signature {
@@ -16,7 +16,8 @@ export interface Signature {
 }
 
 /** One slip in a shorter name makes another name: "Mocha" and "Macha". */
-const LETTERS_PER_SLIP = 7;
+const LETTERS_PER_SLIP = { close: 6, faint: 3 };
+const MAX_SLIPS = 2;
 /** A shorter name inside a longer one may be chance: "Sai" in "Sai Leela". */
 const MIN_CONTAINED_LETTERS = 4;
 
@@ -40,23 +41,27 @@ export function signatureOf(city: City, name: string): Signature {
  * - identical: the same words.
  * - same: the same but for words such as "Cafe", or the area.
  * - close: a slip apart, or one name inside the other.
+ * - faint: the same by a loose spelling, or a very short name that starts the other.
  */
-export type Likeness = 'identical' | 'same' | 'close';
+export type Likeness = 'identical' | 'same' | 'close' | 'faint';
 
 export function likenessOf(a: Signature, b: Signature): Likeness | null {
   if (a.whole === b.whole) return 'identical';
   if (a.core === b.core) return 'same';
   if (a.isChain || b.isChain) return null;
   const [shorter, longer] = a.core.length <= b.core.length ? [a, b] : [b, a];
-  if (startsOrEnds(longer, shorter)) return 'close';
-  const slips = Math.min(2, Math.floor(longer.core.length / LETTERS_PER_SLIP));
-  if (longer.core.length - shorter.core.length > slips) return null;
-  const sameNumbers = a.core.replace(/\D/g, '') === b.core.replace(/\D/g, '');
-  return sameNumbers && editDistance(a.core, b.core) <= slips ? 'close' : null;
+  if (startsOrEnds(longer, shorter))
+    return shorter.core.length < MIN_CONTAINED_LETTERS ? 'faint' : 'close';
+  const letters = longer.core.length;
+  if (letters - shorter.core.length > MAX_SLIPS) return null;
+  const slips = editDistance(a.core, b.core);
+  if (slips > MAX_SLIPS || digitsOf(a.core) !== digitsOf(b.core)) return null;
+  if (slips * LETTERS_PER_SLIP.close <= letters) return 'close';
+  return slips * LETTERS_PER_SLIP.faint <= letters ? 'faint' : null;
 }
 
 function startsOrEnds(longer: Signature, { core }: Signature): boolean {
-  if (core.length < MIN_CONTAINED_LETTERS || !longer.core.includes(core)) return false;
+  if (!longer.core.includes(core)) return false;
   const isCore = (words: string[]): boolean => [core, `${core}s`].includes(words.join(''));
   const { words } = longer;
   return words.some((_, cut) => isCore(words.slice(0, cut)) || isCore(words.slice(cut)));

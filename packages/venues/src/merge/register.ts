@@ -6,7 +6,8 @@ import { openSourceOf, SOURCES, type VenueRecord } from '../record';
 import { squash } from '../text';
 import { mostTrustedFirst } from './facts';
 import { placeIdFor } from './place-id';
-import { VenueFinder, type Sighting } from './venue-finder';
+import type { Sighting } from './reach';
+import { VenueFinder } from './venue-finder';
 
 export interface Venue {
   id: string;
@@ -41,6 +42,7 @@ export class Register {
   /** The result does not depend on the order of `records`, whose keys must differ. */
   offer(records: VenueRecord[]): void {
     const unseen = records.filter((record) => !this.refresh(record)).sort(mostTrustedFirst);
+    if (unseen.length > 0) this.finder.expect(unseen);
     for (const source of SOURCES) {
       // Sure matches go first, so that a stray pin cannot take the place of a true one.
       const unmatched = unseen.filter(

@@ -1,32 +1,15 @@
 import { distanceMetres, type LatLng } from '@crowd/core';
-import { isStrongPin, type VenueRecord } from '../record';
+import type { VenueRecord } from '../record';
 import { append } from '../multimap';
-import { likenessOf, signatureOf, type Likeness, type Signature } from './likeness';
+import { likenessOf, signatureOf, type Signature } from './likeness';
+import { areComparable, mayHaveStrayed, reachOf, STRAY_METRES, type Sighting } from './reach';
 
-/**
- * How far apart, in metres, two records of one venue may be. Two pins from one careful source
- * disagree least; Overture's stray most. A chain gets less room, since its next branch may be
- * across the road.
- */
-const REACH = {
-  careful: { same: 150, chain: 60, close: 60 },
-  loose: { same: 400, chain: 120, close: 120 },
-  /** A chain's record joins a branch that has none from its source yet. */
-  otherSourceChain: 250,
-  /** "Sagar Cafe" and "Sagar Bar" are one venue only at one door. */
-  otherCategory: 60,
-  /** A weak pin for a name that no other place around has. */
-  stray: 1500,
-};
 /** Wider than every reach but the stray one, as far north as Delhi. */
 const CELL_DEGREES = 0.0045;
 /** Names are compared only if some word of each starts alike. */
 const INITIAL_LETTERS = 2;
-
-export type Sighting = Pick<
-  VenueRecord,
-  'name' | 'otherNames' | 'category' | 'city' | 'lat' | 'lng' | 'pin'
->;
+/** Overture often lists one venue twice, but seldom three times. */
+const MAX_TIMES_FOR_A_RARE_NAME = 2;
 
 interface Entry<Venue> {
   venue: Venue;
@@ -38,6 +21,7 @@ interface Entry<Venue> {
 export class VenueFinder<Venue extends { records: VenueRecord[] }> {
   private readonly byCell = new Map<string, Entry<Venue>[]>();
   private readonly byCore = new Map<string, Entry<Venue>[]>();
+  private readonly timesOffered = new Map<string, number>();
   private readonly signatures = new Map<string, Signature>();
 
   add(venue: Venue, sighting: Sighting): void {
@@ -58,7 +42,7 @@ export class VenueFinder<Venue extends { records: VenueRecord[] }> {
         if (!likeness) continue;
         const metres = distanceMetres(record, sighting);
         const reach = reachOf(record, sighting, likeness, signature.isChain, venue.records);
-        const score = metres + (likeness === 'close' ? REACH.stray : 0);
+        const score = metres + (likeness === 'identical' || likeness === 'same' ? 0 : STRAY_METRES);
         if (metres <= reach && score < (best?.score ?? Infinity) && isOpen(venue))
           best = { venue, score };
       }
@@ -66,21 +50,28 @@ export class VenueFinder<Venue extends { records: VenueRecord[] }> {
     return best?.venue;
   }
 
-  /** The only namesake around, if one of the two pins is weak and they come from different sources. */
+  /** The only namesake around, if a weak pin could have strayed so far. */
   findStray(record: VenueRecord, isOpen: (venue: Venue) => boolean): Venue | undefined {
     const signature = this.signatureOf(record, record.name);
-    const namesakes = (this.byCore.get(record.city + signature.core) ?? []).filter(
-      (entry) =>
-        distanceMetres(record, entry.sighting) <= REACH.stray &&
-        (entry.sighting.category === record.category ||
-          entry.signature.whole === signature.whole) &&
-        areComparable(record, entry.sighting),
+    const key = record.city + signature.core;
+    const namesakes = (this.byCore.get(key) ?? []).filter(
+      ({ sighting, signature: { whole } }) =>
+        areComparable(record, sighting) &&
+        (sighting.category === record.category || whole === signature.whole) &&
+        distanceMetres(record, sighting) <= STRAY_METRES,
     );
-    const [venue, another] = new Set(namesakes.map((entry) => entry.venue));
-    if (!venue || another || !isOpen(venue)) return undefined;
-    const isOtherSource = ({ pin }: VenueRecord): boolean =>
-      pin !== record.pin && !(isStrongPin(pin) && isStrongPin(record.pin));
-    return venue.records.every(isOtherSource) ? venue : undefined;
+    const venue = namesakes[0]?.venue;
+    if (!venue || namesakes.some((namesake) => namesake.venue !== venue)) return undefined;
+    const isRare = (this.timesOffered.get(key) ?? 0) <= MAX_TIMES_FOR_A_RARE_NAME;
+    return isOpen(venue) && mayHaveStrayed(record, venue.records, isRare) ? venue : undefined;
+  }
+
+  /** Counts the names about to be looked up, since a name that comes often is a small chain's. */
+  expect(records: VenueRecord[]): void {
+    for (const record of records.filter(({ pin }) => pin === 'overture')) {
+      const key = record.city + this.signatureOf(record, record.name).core;
+      this.timesOffered.set(key, (this.timesOffered.get(key) ?? 0) + 1);
+    }
   }
 
   private around(position: LatLng, signature: Signature): Entry<Venue>[] {
@@ -106,29 +97,6 @@ export class VenueFinder<Venue extends { records: VenueRecord[] }> {
     if (!signature) this.signatures.set(city + name, (signature = signatureOf(city, name)));
     return signature;
   }
-}
-
-/** A café may also be listed as a bar, but a gym is only ever a gym. */
-function areComparable(a: Sighting, b: Sighting): boolean {
-  return a.city === b.city && (a.category === 'gym') === (b.category === 'gym');
-}
-
-function reachOf(
-  a: Sighting,
-  b: Sighting,
-  likeness: Likeness,
-  isChain: boolean,
-  joined: Sighting[],
-): number {
-  if (!areComparable(a, b)) return -1;
-  if (likeness !== 'identical' && a.category !== b.category) return REACH.otherCategory;
-  const isCareful =
-    (a.pin === 'list' && b.pin === 'list') || (isStrongPin(a.pin) && isStrongPin(b.pin));
-  const reach = isCareful ? REACH.careful : REACH.loose;
-  if (!isChain) return likeness === 'close' ? reach.close : reach.same;
-  return isCareful || joined.some(({ pin }) => pin === a.pin)
-    ? reach.chain
-    : REACH.otherSourceChain;
 }
 
 function cellOf({ lat, lng }: LatLng, north = 0, east = 0): string {

@@ -1,4 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { digitsOf } from '../text';
 
 /** What each way of matching a term costs. Lower is better. */
 const COST = { exact: 0, prefix: 2, slip: 3, slipInPrefix: 5 };
@@ -47,8 +48,6 @@ export class TermIndex<Item> {
     return found;
   }
 }
-
-const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 /** Two neighbouring letters in the wrong order are one slip, though two edits. */
 function swapsOf(word: string): string[] {
