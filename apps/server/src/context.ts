@@ -3,6 +3,7 @@ import { systemClock, type Clock } from './clock';
 import { openDatabase, type Db } from './db/open';
 import { createLog, type Log } from './log';
 import { createMailer, type Mailer } from './mail/mailer';
+import { LocalPushGateway, type PushGateway } from './notifications/push-gateway';
 import { CityLists } from './places/city-lists';
 import { Bus } from './realtime/bus';
 import { CitySearches } from './search/city-searches';
@@ -18,6 +19,7 @@ export interface Context {
   db: Db;
   bus: Bus;
   mailer: Mailer;
+  push: PushGateway;
   sessions: Sessions;
   cityLists: CityLists;
   citySearches: CitySearches;
@@ -26,7 +28,7 @@ export interface Context {
   close(): Promise<void>;
 }
 
-export type Replacements = Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'demo'>> & {
+export type Replacements = Partial<Pick<Context, 'clock' | 'log' | 'mailer' | 'push' | 'demo'>> & {
   /** A folder to load in place of the built-in catalogue; null loads none. */
   catalogue?: string | null;
 };
@@ -47,6 +49,7 @@ export async function openContext(
     bus,
     demo,
     mailer: replacements.mailer ?? createMailer(settings),
+    push: replacements.push ?? new LocalPushGateway(log),
     sessions: new Sessions(db, clock, bus),
     cityLists: new CityLists(db, clock, bus),
     citySearches: new CitySearches(db, bus),

@@ -14,6 +14,7 @@ export interface AccountTables {
     freeUntil: Date | null;
     shareLocation: Generated<boolean>;
     notificationsOn: Generated<boolean>;
+    pushToken: string | null;
     hiddenFromBoard: Generated<boolean>;
     avatarPixels: string;
     avatarAccessories: Generated<string[]>;

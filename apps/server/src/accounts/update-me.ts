@@ -1,4 +1,6 @@
 import { DAY, outingDayStart, updateMe } from '@crowd/core';
+import { transact } from '../db/transact';
+import { tellFriends } from '../friends/friendship';
 import { route } from '../http/route';
 import { loadUser, refuseDuplicates, sessionEnded, toUser } from './users';
 
@@ -9,13 +11,16 @@ export default route(updateMe, async ({ context, userId, body }) => {
   const nextMorning = new Date(outingDayStart(context.clock.now()) + DAY);
   const availability =
     freeTonight === undefined ? {} : { freeUntil: freeTonight ? nextMorning : null };
-  const row = await context.db
-    .updateTable('users')
-    .set({ ...profile, ...availability })
-    .where('id', '=', userId)
-    .where('deletionRequestedAt', 'is', null)
-    .returningAll()
-    .executeTakeFirstOrThrow(sessionEnded)
-    .catch(refuseDuplicates);
-  return { user: toUser(context, row) };
+  return transact(context, async (work) => {
+    const row = await work.db
+      .updateTable('users')
+      .set({ ...profile, ...availability })
+      .where('id', '=', userId)
+      .where('deletionRequestedAt', 'is', null)
+      .returningAll()
+      .executeTakeFirstOrThrow(sessionEnded)
+      .catch(refuseDuplicates);
+    if (freeTonight !== undefined) await tellFriends(work, userId);
+    return { user: toUser(context, row) };
+  });
 });

@@ -1,8 +1,22 @@
 import { accountRoutes } from '../accounts/routes';
+import { friendRoutes } from '../friends/routes';
+import { notificationRoutes } from '../notifications/routes';
 import { placeRoutes } from '../places/routes';
+import { planRoutes } from '../plans/routes';
 import submitScan from '../scans/submit-scan';
 import searchPlaces from '../search/search-places';
+import { watchRoutes } from '../watches/routes';
 import health from './health';
 import type { Route } from './route';
 
-export const routes: Route[] = [health, ...accountRoutes, ...placeRoutes, searchPlaces, submitScan];
+export const routes: Route[] = [
+  health,
+  ...accountRoutes,
+  ...placeRoutes,
+  searchPlaces,
+  submitScan,
+  ...friendRoutes,
+  ...planRoutes,
+  ...watchRoutes,
+  ...notificationRoutes,
+];

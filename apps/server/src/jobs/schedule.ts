@@ -2,7 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@crowd/core';
 import { forgetExpiredSignIns } from '../accounts/forget-expired';
 import type { Context } from '../context';
+import { forgetOldNotifications } from '../notifications/forget-old';
 import { ageDueLevels } from '../places/age-levels';
+import { forgetOldPlans } from '../plans/forget-old';
+import { forgetEndedWatches } from '../watches/forget-ended';
 
 interface Job {
   /** Does whatever is due by now, so it catches up after downtime and is safe on every server. */
@@ -13,6 +16,9 @@ interface Job {
 export const JOBS: Job[] = [
   { run: ageDueLevels, every: SECOND / 2 },
   { run: forgetExpiredSignIns, every: MINUTE },
+  { run: forgetEndedWatches, every: MINUTE },
+  { run: forgetOldPlans, every: MINUTE },
+  { run: forgetOldNotifications, every: MINUTE },
 ];
 
 async function repeat(job: Job, context: Context, signal: AbortSignal): Promise<void> {

@@ -16,6 +16,7 @@ import { transact } from '../db/transact';
 import { withCount } from '../places/count-history';
 import { placeAsOf, saveCrowdState } from '../places/crowd-state';
 import { toPlace } from '../places/place-views';
+import { notifyWatchers } from '../watches/notify-watchers';
 import { saveProfileHour } from './hourly-profile';
 import { refuseInvalidScan } from './refuse-scan';
 import { resultOfEarlierScan } from './repeat-scan';
@@ -62,6 +63,7 @@ export function recordScan(context: Context, scanner: Scanner, scan: NewScan): P
       version: stored.version + 1,
     };
     saveCrowdState(work, stored, after);
+    await notifyWatchers(context, work, before.level, after, now);
     work.writeLast(saveProfileHour(placeId, addSample(facts.profileHour ?? undefined, sample)));
     work.writeLast(sql`update users set xp = xp + ${xpGained} where id = ${userId}`);
 

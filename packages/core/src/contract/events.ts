@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { SECOND } from '../time';
-import { citySchema } from './fields';
+import { citySchema, idSchema } from './fields';
+import { notificationSchema } from './notifications';
 import { placeLevelSchema } from './places';
 
 export const EVENTS_PATH = '/events';
@@ -23,6 +24,11 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('place.level'), city: citySchema, place: placeLevelSchema }),
   /** Places were added, changed or removed: refetch the city. */
   z.object({ type: z.literal('places.changed'), city: citySchema }),
+  /** An edit, an answer or an arrival that you may see: refetch the plan. */
+  z.object({ type: z.literal('plan.changed'), planId: idSchema }),
+  /** A request, a friendship or who is free: refetch friends, and plans, whose ticks follow them. */
+  z.object({ type: z.literal('friends.changed') }),
+  z.object({ type: z.literal('notification'), notification: notificationSchema }),
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 export type EventOfType<T extends ServerEvent['type']> = Extract<ServerEvent, { type: T }>;
