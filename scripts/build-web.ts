@@ -5,6 +5,7 @@ import * as fs from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { buildWebCounter } from './build-web-counter';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const APP = join(ROOT, 'apps/mobile');
@@ -21,6 +22,7 @@ const INPUTS = [
   'packages/counter/src',
   'package-lock.json',
   'scripts/build-web.ts',
+  'scripts/build-web-counter.ts',
 ];
 const TEST_ONLY = /\.test\.tsx?$|[\\/]testing$/;
 
@@ -68,12 +70,13 @@ function exportTo(folder: string): boolean {
 }
 
 /** Builds beside `dist` and then renames, so a running server never sees half a build. */
-function build(hash: string): void {
+async function build(hash: string): Promise<void> {
   console.error('Building the web app, which takes about a minute…');
   fs.mkdirSync(join(APP, '.expo'), { recursive: true });
   const scratch = fs.mkdtempSync(join(APP, '.expo', 'web-'));
   const fresh = join(scratch, 'fresh');
   if (exportTo(fresh)) {
+    await buildWebCounter(APP, join(fresh, 'counter'));
     fs.writeFileSync(join(fresh, STAMP), hash);
     if (fs.existsSync(DIST)) fs.renameSync(DIST, join(scratch, 'old'));
     fs.renameSync(fresh, DIST);
@@ -84,4 +87,4 @@ function build(hash: string): void {
 }
 
 const hash = hashInputs();
-if (!isBuiltFrom(hash)) build(hash);
+if (!isBuiltFrom(hash)) await build(hash);

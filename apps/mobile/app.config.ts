@@ -28,7 +28,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BASE_COLOUR },
-    permissions: ['android.permission.CAMERA'],
+    // Without the second, which asks the user nothing, the gyroscope reports five times a second.
+    permissions: ['android.permission.CAMERA', 'android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     // Libraries ask for these at build time; the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',

@@ -13,6 +13,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   as?: { token: string; user: User };
   /** Where the phone is. With none, location is not allowed. */
   at?: LatLng;
+  /** Whether the camera is allowed, as it is unless this says not. */
+  camera?: boolean;
   /** The screen to open, such as `place/abc`. */
   path?: string;
 }
@@ -21,7 +23,7 @@ export interface PhoneOptions extends BrowserContextOptions {
 export async function openPhone(
   browser: Browser,
   serverUrl: string,
-  { as, at, path = '', permissions = [], ...options }: PhoneOptions = {},
+  { as, at, path = '', camera = true, permissions = [], ...options }: PhoneOptions = {},
   prepare?: (page: Page) => void,
 ): Promise<Page> {
   const localStorage = as
@@ -36,7 +38,7 @@ export async function openPhone(
     hasTouch: true,
     timezoneId: 'America/Los_Angeles',
     geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: GOOD_FIX_METRES },
-    permissions: at ? [...permissions, 'geolocation'] : permissions,
+    permissions: [...permissions, ...(at ? ['geolocation'] : []), ...(camera ? ['camera'] : [])],
     storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
     ...options,
   });

@@ -14,6 +14,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
 }));
+jest.mock('react-native-vision-camera', () => ({
+  useCameraPermission: () => ({ hasPermission: true }),
+}));
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {

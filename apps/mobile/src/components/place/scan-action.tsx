@@ -3,26 +3,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
+import { CAMERA_DENIED } from '@/components/scan/scan-words';
 import { AppText } from '@/components/ui/app-text';
 import { FrostedPanel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { corner, layout, space } from '@/constants/theme';
-import { openSettings } from '@/lib/open-settings';
+import { useCameraDenied } from '@/hooks/use-camera-denied';
 import type { PlaceNow } from '@/lib/place-now';
-import { scanBlockFor, type ScanBlock } from '@/lib/scan-block';
+import { scanBlockFor } from '@/lib/scan-block';
 import { useNow } from '@/stores/clock';
-import { askForLocation, relocate, usePosition } from '@/stores/position';
+import { usePosition } from '@/stores/position';
+import { remedyFor } from './scan-remedies';
 
-const TO_SETTINGS = { label: 'Open settings', onPress: openSettings };
-const LOOK_AGAIN = { label: 'Find me again', onPress: relocate };
-
-const REMEDIES: Partial<Record<ScanBlock['code'], { label: string; onPress: () => void }>> = {
-  unasked: { label: 'Allow location', onPress: askForLocation },
-  denied: TO_SETTINGS,
-  approximate: TO_SETTINGS,
-  no_fix: LOOK_AGAIN,
-  imprecise: LOOK_AGAIN,
-};
+const TRY_COUNTER = { label: 'Try the counter', onPress: () => router.push('/try-counter') };
 
 /** It floats, so at the largest text sizes it would cover the page. */
 const REASON_SCALE_LIMIT = 1.4;
@@ -33,38 +26,36 @@ export function ScanAction({ place, scanLimit }: Props): ReactElement {
   const online = useOnline();
   const reading = usePosition();
   const now = useNow();
-  const block = scanBlockFor({ online, place, reading, scanLimit, now });
+  const cameraBlock = useCameraDenied() ? { code: 'camera_denied', message: CAMERA_DENIED } : null;
+  const block = scanBlockFor({ online, place, reading, scanLimit, now }) ?? cameraBlock;
   if (!block)
     return <PillButton label="Scan" icon="scan" onPress={() => router.push(`/scan/${place.id}`)} />;
 
-  const remedy = REMEDIES[block.code];
-  const scan = (
-    <PillButton compact disabled label="Scan" icon="scan" accessibilityHint={block.message} />
-  );
+  const remedy = remedyFor(block.code);
   return (
     <FrostedPanel style={styles.panel}>
+      <AppText
+        aria-live="polite"
+        size="small"
+        maxFontSizeMultiplier={REASON_SCALE_LIMIT}
+        style={styles.reason}
+      >
+        {block.message}
+      </AppText>
       <View style={layout.row}>
-        <AppText
-          aria-live="polite"
-          size="small"
-          maxFontSizeMultiplier={REASON_SCALE_LIMIT}
-          style={styles.reason}
-        >
-          {block.message}
-        </AppText>
-        {!remedy && scan}
+        <PillButton
+          compact
+          kind={remedy ? 'primary' : 'secondary'}
+          style={layout.fill}
+          {...(remedy ?? TRY_COUNTER)}
+        />
+        <PillButton compact disabled label="Scan" icon="scan" accessibilityHint={block.message} />
       </View>
-      {remedy && (
-        <View style={layout.row}>
-          <PillButton compact style={layout.fill} {...remedy} />
-          {scan}
-        </View>
-      )}
     </FrostedPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { padding: space.md, gap: space.sm, borderRadius: corner.xl },
-  reason: { flex: 1, paddingLeft: space.sm },
+  reason: { paddingHorizontal: space.sm },
 });

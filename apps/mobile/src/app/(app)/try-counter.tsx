@@ -1,0 +1,1 @@
+export { TryCounterScreen as default } from '@/components/scan/try-counter-screen';

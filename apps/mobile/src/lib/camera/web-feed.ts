@@ -1,0 +1,87 @@
+import { CAMERA_RESOLUTION } from '@crowd/counter';
+import type { WorkerReply } from './counter-worker';
+import { MIN_FRAME_GAP, type CameraFailure, type FeedEvent } from './feed';
+import { openPreview } from './web-preview';
+
+const WORKER_URL = `${process.env.EXPO_BASE_URL ?? ''}/counter/worker.js`;
+
+export interface PictureShape {
+  aspect: number;
+  /** expo-camera shows a camera that faces the user as a mirror would. */
+  mirrored: boolean;
+}
+
+interface Listeners {
+  report: (event: FeedEvent) => void;
+  onShape: (shape: PictureShape) => void;
+}
+
+function nextReply(worker: Worker): Promise<WorkerReply> {
+  return new Promise((resolve) => {
+    worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => resolve(data);
+    worker.onerror = (event) => {
+      event.preventDefault();
+      resolve({ type: 'model_failed', cause: event.message ?? `${WORKER_URL} did not load.` });
+    };
+  });
+}
+
+function nextVideoFrame(video: HTMLVideoElement): Promise<unknown> {
+  return new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+}
+
+/** Shows the camera in `container` and counts its frames in a worker. Returns the way to stop. */
+export function startWebFeed(container: HTMLElement, { report, onShape }: Listeners): () => void {
+  let running = true;
+  const worker = new Worker(WORKER_URL);
+  const loading = nextReply(worker);
+  const preview = openPreview(container);
+
+  const emit = (event: FeedEvent): void => void (running && report(event));
+  const fail = (reason: CameraFailure, cause?: unknown): void => {
+    if (running && cause) console.warn(cause);
+    emit({ type: 'stopped', reason });
+  };
+
+  async function watchPicture(video: HTMLVideoElement): Promise<void> {
+    await nextVideoFrame(video);
+    const track = (video.srcObject as MediaStream).getVideoTracks()[0]!;
+    track.onended = track.onmute = () => fail('interrupted');
+    const mirrored = (track.getSettings().facingMode ?? 'user') === 'user';
+    const measure = (): void => onShape({ aspect: video.videoWidth / video.videoHeight, mirrored });
+    video.onresize = measure;
+    measure();
+    // expo-camera asks for no size, and gets 640×480. A camera that has no more is still of use.
+    track.applyConstraints(CAMERA_RESOLUTION).catch(console.warn);
+  }
+
+  async function count(video: HTMLVideoElement): Promise<void> {
+    emit({ type: 'permitted' });
+    void watchPicture(video);
+    let reply = await loading;
+    if (reply.type === 'loaded') emit(reply);
+
+    while (running && !('cause' in reply)) {
+      const rest = new Promise((resolve) => setTimeout(resolve, MIN_FRAME_GAP));
+      await nextVideoFrame(video);
+      const timeMs = Date.now();
+      const picture = await createImageBitmap(video);
+      worker.postMessage(picture, [picture]);
+      reply = await nextReply(worker);
+      if (reply.type === 'observed')
+        emit({ type: 'frame', observation: reply.observation, timeMs });
+      await rest;
+    }
+    if ('cause' in reply) fail(reply.type, reply.cause);
+  }
+
+  preview.video
+    .then(count, (error: Error) => fail(error.name === 'NotAllowedError' ? 'denied' : 'no_camera'))
+    .catch((error) => fail('crashed', error));
+
+  return () => {
+    running = false;
+    worker.terminate();
+    preview.close();
+  };
+}
