@@ -20,6 +20,7 @@ const INPUTS = [
   'apps/mobile/src',
   'packages/core/src',
   'packages/counter/src',
+  'packages/venues/src/geography',
   'package-lock.json',
   'scripts/build-web.ts',
   'scripts/build-web-counter.ts',

@@ -4,6 +4,7 @@ import type { City } from '@crowd/core';
 export const cacheKeys = {
   me: ['me'],
   cityPlaces: (city: City) => ['city-places', city] as const,
+  search: (city: City, text: string) => ['search', city, text] as const,
   places: ['place'],
   place: (id: string) => ['place', id] as const,
 } as const;
