@@ -30,7 +30,7 @@ function limitBlock(limit: PlacePage['scanLimit'], now: number): ScanBlock | nul
   if (!limit) return null;
   const retryAt = Date.parse(limit.retryAt);
   if (retryAt <= now) return null;
-  // A cooldown that outlasts itself was the day's last scan too.
+  // A wait longer than any cooldown means that the scan was also the day's last.
   if (limit.code === 'daily_limit' || retryAt - now > SCAN_COOLDOWN + MINUTE) {
     const message = `That’s all ${SCANS_PER_DAY} scans for today. You can scan again after midnight.`;
     return { code: 'daily_limit', message };
@@ -51,9 +51,9 @@ export function scanBlockFor(situation: Situation): ScanBlock | null {
     return { code: reading.problem, message: POSITION_MESSAGES[reading.problem] };
   }
   if (!isWithinScanRange(reading.position, place)) {
-    // Rounded up, so that 151 m never reads as the 150 m that would pass.
+    // Rounding must not turn 151 m into the 150 m that would pass.
     const away = describeDistance(
-      Math.ceil(distanceMetres(reading.position, place) / 10 - 0.01) * 10,
+      Math.max(SCAN_RADIUS_METRES + 10, distanceMetres(reading.position, place)),
     );
     const message = `Get closer: you’re ${away} away, and scans work within ${SCAN_RADIUS_METRES} m.`;
     return { code: 'too_far', message };

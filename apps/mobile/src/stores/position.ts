@@ -54,10 +54,11 @@ function restartWatch(): void {
     if (access === 'unasked' || access === 'denied') {
       return report({ position: null, problem: access });
     }
-    if (access === 'approximate') report({ position: latest.position, problem: access });
     stopFixes = watchFixes((fix) =>
       report({ position: { lat: fix.lat, lng: fix.lng }, problem: problemWithFix(access, fix) }),
     );
+    // Last, since a verdict may stop the watch.
+    if (access === 'approximate') report({ position: latest.position, problem: access });
   });
 }
 

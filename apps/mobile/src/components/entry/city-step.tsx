@@ -40,9 +40,7 @@ export function CityStep(): ReactElement {
               onPress={() => useSignUp.setState({ city: code })}
               style={[styles.choice, chosen && styles.chosen]}
             >
-              <AppText size="lead" style={layout.fill}>
-                {CITIES[code].name}
-              </AppText>
+              <AppText size="lead">{CITIES[code].name}</AppText>
               <Icon
                 name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
                 size={24}
@@ -57,10 +55,15 @@ export function CityStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: space.sm },
+  choices: layout.wrap,
   choice: {
     ...layout.row,
-    padding: space.lg,
+    flexGrow: 1,
+    minWidth: '45%',
+    minHeight: 72,
+    padding: space.md,
+    paddingLeft: space.lg,
+    justifyContent: 'space-between',
     borderRadius: corner.lg,
     borderWidth: 1,
     borderColor: colour.hairline,

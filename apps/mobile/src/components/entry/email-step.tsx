@@ -1,4 +1,4 @@
-import { CODE_DIGITS, emailSchema } from '@crowd/core';
+import { emailSchema } from '@crowd/core';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { isRefusal } from '@/api/errors';
@@ -36,7 +36,7 @@ export function EmailStep(): ReactElement {
     <StepPage
       step="email"
       title={expiredEmail ? 'Sign in\nagain' : 'What’s your\ne-mail?'}
-      lead={`${expiredEmail ? 'Your session has ended.' : 'There’s no password.'} We’ll send you a ${CODE_DIGITS}-digit code.`}
+      lead={`${expiredEmail ? 'Your session has ended.' : 'There’s no password.'} We’ll send you a code.`}
       backTo="/welcome"
       footer={<PillButton label="Send code" busy={sending.isPending} onPress={submit} />}
     >

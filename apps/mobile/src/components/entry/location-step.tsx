@@ -6,11 +6,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { PillButton } from '@/components/ui/pill-button';
 import { askForLocation } from '@/stores/position';
 import { useSignUp } from '@/stores/sign-up';
+import { NearbyPicture } from './nearby-picture';
 import { StepPage } from './step-page';
 import { useAnswersAtMount } from './use-answers-at-mount';
+import { useRoomForPicture } from './use-room-for-picture';
 
 export function LocationStep(): ReactElement {
   const isVerified = useSignUp((answers) => answers.token !== undefined);
+  const hasRoom = useRoomForPicture();
   const [isAsking, setAsking] = useState(false);
   if (!useAnswersAtMount().city) return <Redirect href="/welcome" />;
 
@@ -37,6 +40,7 @@ export function LocationStep(): ReactElement {
         </>
       }
     >
+      {hasRoom && <NearbyPicture />}
       <View>
         <ListRow icon="walk" title="Nearest first" detail="Places are sorted on your phone." />
         <ListRow

@@ -1,7 +1,7 @@
 import { ADULT_AGE, isAdult } from '@crowd/core';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { DetailPage } from '@/components/ui/detail-page';
 import { Glow } from '@/components/ui/glow';
@@ -14,15 +14,13 @@ import { useNow } from '@/stores/clock';
 import { useSession } from '@/stores/session';
 import { forgetSignUp, useSignUp } from '@/stores/sign-up';
 import { LevelKey } from './level-key';
-
-/** On a shorter screen the picture would push the form out of sight. */
-const HEIGHT_FOR_PICTURE = 660;
+import { useRoomForPicture } from './use-room-for-picture';
 
 export function WelcomeStep(): ReactElement {
   const hasExpired = useSession((session) => session.expiredEmail !== null);
   const { token, email } = useSignUp();
   const now = useNow();
-  const { height } = useWindowDimensions();
+  const hasRoom = useRoomForPicture();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   if (hasExpired) return <Redirect href="/sign-in" />;
@@ -68,7 +66,7 @@ export function WelcomeStep(): ReactElement {
             : 'Gyms, cafés, pubs and parties, counted by people who are there.'}
         </AppText>
       </View>
-      {height >= HEIGHT_FOR_PICTURE && <LevelKey />}
+      {hasRoom && <LevelKey />}
       <TextField
         label="Date of birth"
         placeholder="DD/MM/YYYY"
@@ -84,7 +82,7 @@ export function WelcomeStep(): ReactElement {
           setError(undefined);
         }}
         onSubmitEditing={submit}
-        autoComplete="birthdate-full"
+        autoComplete={Platform.OS === 'web' ? 'off' : 'birthdate-full'}
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
         returnKeyType="next"
       />

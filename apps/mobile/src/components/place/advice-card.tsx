@@ -1,9 +1,10 @@
 import { describeAdvice, formatIst, isOpenAt } from '@crowd/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ListRow } from '@/components/ui/list-row';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
-import { corner, space } from '@/constants/theme';
+import { colour, corner, layout, space } from '@/constants/theme';
 import { describePeople } from '@/lib/people';
 import type { PlaceNow } from '@/lib/place-now';
 import { useNow } from '@/stores/clock';
@@ -20,23 +21,30 @@ export function AdviceCard({ view }: { view: PlaceNow }): ReactElement | null {
   return (
     <Panel role="region" aria-label="Advice" style={styles.card}>
       {words && (
-        <ListRow
-          icon={advice.verdict === 'wait' ? 'hourglass' : 'walk'}
-          title={words.headline}
-          detail={`${words.reason}.${caveat}`}
-        />
+        <View>
+          <View style={layout.row}>
+            <Icon name={advice.verdict === 'wait' ? 'hourglass' : 'walk'} size={22} />
+            <AppText size="title" style={layout.shrink}>
+              {words.headline}
+            </AppText>
+          </View>
+          <AppText tone="muted">{`${words.reason}.${caveat}`}</AppText>
+        </View>
       )}
       {bestTime && bestAt && (
-        <ListRow
-          icon="star"
-          title={`Best time today: ${bestAt <= now ? 'now' : formatIst(bestAt, 'HH:mm')}`}
-          detail={`Usually about ${describePeople(bestTime.avgCount)}.`}
-        />
+        <View style={words && styles.divided}>
+          <AppText size="strong">{`Best time today: ${bestAt <= now ? 'now' : formatIst(bestAt, 'HH:mm')}`}</AppText>
+          <AppText
+            size="small"
+            tone="muted"
+          >{`The quietest hour left, usually about ${describePeople(bestTime.avgCount)}.`}</AppText>
+        </View>
       )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.xl, paddingVertical: space.sm, gap: 0 },
+  card: { borderRadius: corner.xl, paddingHorizontal: 20 },
+  divided: { paddingTop: space.md, borderTopWidth: 1, borderColor: colour.hairline },
 });

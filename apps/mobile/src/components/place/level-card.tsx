@@ -54,7 +54,7 @@ function LiveEvidence({ view }: { view: PlaceNow }): ReactElement {
   const line = [
     `${Math.round(place.medianCount ?? 0)} counted`,
     place.lastCountAt && describeAge(Date.parse(place.lastCountAt), now),
-    counts > 0 && `${counts} ${counts === 1 ? 'count' : 'counts'}`,
+    counts > 0 && `${counts}\u00A0${counts === 1 ? 'count' : 'counts'}`,
   ];
   return (
     <>
@@ -62,7 +62,7 @@ function LiveEvidence({ view }: { view: PlaceNow }): ReactElement {
         <AppText size="lead">{line.filter(Boolean).join(', ')}</AppText>
         {counts > 1 && (
           <AppText size="small" tone="muted">
-            {`That’s the median. The last count was ${place.lastCount}.`}
+            {`The median; the last was ${place.lastCount}.`}
           </AppText>
         )}
         {faded && (

@@ -1,4 +1,11 @@
-import { DAY, formatIst, HOUR, outingDayStart, type UsualHour } from '@crowd/core';
+import {
+  DAY,
+  formatIst,
+  HOUR,
+  outingDayStart,
+  SAMPLES_FOR_A_PATTERN,
+  type UsualHour,
+} from '@crowd/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -10,8 +17,11 @@ import type { DatedPlacePage, PlaceNow } from '@/lib/place-now';
 import { useNow } from '@/stores/clock';
 import { clockHour, UsuallyBars } from './usually-bars';
 
-function describeHour({ hour, avgCount }: UsualHour): string {
-  const crowd = avgCount === null ? 'no counts yet' : `usually about ${describePeople(avgCount)}`;
+function describeHour({ hour, avgCount, samples }: UsualHour): string {
+  if (avgCount === null) return `${clockHour(hour)}: no counts yet`;
+  const people = `about ${describePeople(avgCount)}`;
+  const crowd =
+    samples < SAMPLES_FOR_A_PATTERN ? `${people}, too few counts to be sure` : `usually ${people}`;
   return `${clockHour(hour)}: ${crowd}`;
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, layout, space, TAP_SIZE } from '@/constants/theme';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { goBack } from '@/lib/go-back';
 import { AppText } from './app-text';
 import { EdgeFade } from './edge-fade';
@@ -29,7 +30,9 @@ export function DetailPage(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const barBottom = insets.top + space.md + (backTo === false ? 0 : TAP_SIZE);
-  const bottom = (footer ? footerHeight : insets.bottom) + space.xl;
+  // Over a keyboard the footer takes its own room, or it could cover the field being typed in.
+  const isTyping = useKeyboardOpen();
+  const bottom = isTyping ? space.md : (footer ? footerHeight : insets.bottom) + space.xl;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.screen}>
@@ -56,9 +59,12 @@ export function DetailPage(props: Props): ReactElement {
         <EdgeFade edge="top" height={insets.top} />
         {footer && (
           <>
-            <EdgeFade edge="bottom" height={bottom + space.lg} />
+            <EdgeFade edge="bottom" height={bottom} />
             <View
-              style={[styles.footer, { paddingBottom: insets.bottom + space.lg }]}
+              style={[
+                styles.footer,
+                isTyping ? styles.docked : { paddingBottom: insets.bottom + space.lg },
+              ]}
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             >
               {footer}
@@ -80,4 +86,5 @@ const floating = {
 const styles = StyleSheet.create({
   bar: { ...floating, zIndex: 1, flexDirection: 'row', justifyContent: 'space-between' },
   footer: { ...floating, bottom: 0, gap: space.sm },
+  docked: { position: 'relative', paddingBottom: space.sm },
 });

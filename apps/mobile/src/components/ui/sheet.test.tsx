@@ -1,0 +1,25 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Unreachable } from '@/api/errors';
+import { ConfirmDialog } from './confirm-dialog';
+import { showFailure, ToastHost } from './toast';
+
+const app = (open) => (
+  <>
+    <ToastHost />
+    <ConfirmDialog open={open} title="Leave?" message="Sure?" confirmLabel="Leave" />
+  </>
+);
+
+it('keeps a retry toast in reach when the sheet that raised it closes', async () => {
+  jest.useFakeTimers();
+  const retry = jest.fn();
+  render(app(false));
+  screen.rerender(app(true));
+  await act(async () => showFailure(new Unreachable(), retry));
+  screen.rerender(app(false));
+  await act(() => jest.advanceTimersByTimeAsync(1));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(retry).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Retry')).toBeNull();
+});
