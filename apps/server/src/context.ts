@@ -7,6 +7,7 @@ import { LocalPushGateway, type PushGateway } from './notifications/push-gateway
 import { CityLists } from './places/city-lists';
 import { Bus } from './realtime/bus';
 import { CitySearches } from './search/city-searches';
+import { Boards } from './rewards/boards';
 import type { Settings } from './settings';
 import { shippedFiles } from './shipped-files';
 import { loadCatalogue } from './venues/load-catalogue';
@@ -22,6 +23,7 @@ export interface Context {
   push: PushGateway;
   sessions: Sessions;
   cityLists: CityLists;
+  boards: Boards;
   citySearches: CitySearches;
   /** Set only by the demo, whose people and counts are simulated. */
   demo: boolean;
@@ -53,6 +55,7 @@ export async function openContext(
     sessions: new Sessions(db, clock, bus),
     cityLists: new CityLists(db, clock, bus),
     citySearches: new CitySearches(db, bus),
+    boards: new Boards(db, bus),
     async close() {
       await bus.close();
       await db.destroy();

@@ -35,3 +35,8 @@ export * from './contract/friends';
 export * from './contract/notifications';
 export * from './contract/plans';
 export * from './contract/watches';
+export * from './rules/leaderboard';
+export * from './contract/deletion';
+export * from './contract/fixes';
+export * from './contract/moderation';
+export * from './contract/rewards';

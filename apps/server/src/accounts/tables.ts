@@ -20,6 +20,7 @@ export interface AccountTables {
     avatarAccessories: Generated<string[]>;
     avatarUpdatedAt: Date;
     createdAt: Date;
+    suspendedAt: Date | null;
     deletionRequestedAt: Date | null;
   };
   signInCodes: {

@@ -2,6 +2,7 @@ import { DAY, outingDayStart, updateMe } from '@crowd/core';
 import { transact } from '../db/transact';
 import { tellFriends } from '../friends/friendship';
 import { route } from '../http/route';
+import { restand } from '../rewards/boards';
 import { loadUser, refuseDuplicates, sessionEnded, toUser } from './users';
 
 export default route(updateMe, async ({ context, userId, body }) => {
@@ -21,6 +22,7 @@ export default route(updateMe, async ({ context, userId, body }) => {
       .executeTakeFirstOrThrow(sessionEnded)
       .catch(refuseDuplicates);
     if (freeTonight !== undefined) await tellFriends(work, userId);
+    if ('city' in profile || 'hiddenFromBoard' in profile) restand(work, userId);
     return { user: toUser(context, row) };
   });
 });

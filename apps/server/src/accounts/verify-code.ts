@@ -43,6 +43,12 @@ export default route(verifyCode, async ({ context, body: { email, code } }) => {
       .where('deletionRequestedAt', 'is', null)
       .forShare()
       .executeTakeFirst();
+    if (row?.suspendedAt) {
+      throw new Refusal(
+        'suspended',
+        'This account is suspended. We sent you the reason by e-mail.',
+      );
+    }
     const token = await startSession(db, { email, userId: row?.id ?? null }, now);
     return { token, user: row ? toUser(context, row) : null };
   });

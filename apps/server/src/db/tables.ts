@@ -1,6 +1,8 @@
 import type { AccountTables } from '../accounts/tables';
+import type { FixTables } from '../fixes/tables';
 import type { FriendTables } from '../friends/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { ModerationTables } from '../moderation/tables';
 import type { PlaceTables } from '../places/tables';
 import type { PlanTables } from '../plans/tables';
 import type { ScanTables } from '../scans/tables';
@@ -12,6 +14,8 @@ export type Tables = AccountTables &
   PlaceTables &
   VenueTables &
   ScanTables &
+  FixTables &
+  ModerationTables &
   FriendTables &
   PlanTables &
   WatchTables &

@@ -16,6 +16,7 @@ export default route(searchPeople, async ({ context: { db }, userId, query: { q 
     .select(PERSON_COLUMNS)
     .where(sql<boolean>`handle ~>=~ ${q} and handle ~<~ ${q + PAST_ANY_HANDLE}`)
     .where('deletionRequestedAt', 'is', null)
+    .where('suspendedAt', 'is', null)
     .where('id', '<>', userId)
     .where('id', 'not in', blockedWith(userId))
     .orderBy(sql`handle using ~<~`)

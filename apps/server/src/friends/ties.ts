@@ -50,6 +50,7 @@ export async function holdPeople(
   const { rows } = await sql<{ id: string }>`
     select id from users
     where id = any(${[callerId, ...otherIds]}) and deletion_requested_at is null
+      and suspended_at is null
     order by id for no key update`.execute(db);
   const held = rows.map(({ id }) => id);
   if (!held.includes(callerId)) throw sessionEnded();

@@ -14,7 +14,6 @@ export async function withdrawPerson(context: Context, work: Work, userId: strin
   }
   const { rows } = await sql<{ otherId: string }>`
     with unwatched as (delete from watches where user_id = ${userId}),
-      unblocked as (delete from blocks where blocker_id = ${userId} or blocked_id = ${userId}),
       untold as (delete from notifications where user_id = ${userId} or about_user_id = ${userId})
     delete from friendships where user_a = ${userId} or user_b = ${userId}
     returning case when user_a = ${userId} then user_b else user_a end as other_id`.execute(db);

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@crowd/core';
 import { forgetExpiredSignIns } from '../accounts/forget-expired';
 import type { Context } from '../context';
+import { purgeDeletedAccounts } from '../deletion/purge-accounts';
 import { forgetOldNotifications } from '../notifications/forget-old';
 import { ageDueLevels } from '../places/age-levels';
 import { forgetOldPlans } from '../plans/forget-old';
@@ -15,6 +16,7 @@ interface Job {
 
 export const JOBS: Job[] = [
   { run: ageDueLevels, every: SECOND / 2 },
+  { run: purgeDeletedAccounts, every: MINUTE },
   { run: forgetExpiredSignIns, every: MINUTE },
   { run: forgetEndedWatches, every: MINUTE },
   { run: forgetOldPlans, every: MINUTE },
@@ -36,9 +38,9 @@ async function repeat(job: Job, context: Context, signal: AbortSignal): Promise<
 }
 
 /** Returns the way to stop, which waits for runs under way. */
-export function startJobs(context: Context): () => Promise<void> {
+export function startJobs(context: Context, jobs = JOBS): () => Promise<void> {
   const stop = new AbortController();
-  const running = JOBS.map((job) => repeat(job, context, stop.signal));
+  const running = jobs.map((job) => repeat(job, context, stop.signal));
   return async () => {
     stop.abort();
     await Promise.all(running);

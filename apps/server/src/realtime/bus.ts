@@ -11,6 +11,7 @@ export type BusMessage =
   | { kind: 'city'; event: EventOfType<'place.level' | 'places.changed'> }
   | { kind: 'users'; userIds: string[]; event: ServerEvent }
   | { kind: 'session-ended'; tokenHash: string }
+  | { kind: 'standing-changed'; userId: string }
   /** This server's listener was down, so anything that it remembers may be stale. */
   | { kind: 'missed' };
 

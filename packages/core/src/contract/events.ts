@@ -29,6 +29,8 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   /** A request, a friendship or who is free: refetch friends, and plans, whose ticks follow them. */
   z.object({ type: z.literal('friends.changed') }),
   z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  /** A moderator changed your XP, profile or role: refetch your account. */
+  z.object({ type: z.literal('account.changed') }),
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 export type EventOfType<T extends ServerEvent['type']> = Extract<ServerEvent, { type: T }>;
