@@ -1,6 +1,6 @@
 import { SECOND, SERVER_TIME_HEADER } from '@crowd/core';
 import cors from '@fastify/cors';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { serveEvents } from '../realtime/events-route';
@@ -34,6 +34,14 @@ function hangUpWhileDraining(app: FastifyInstance): void {
   });
 }
 
+function addCommonHeaders({ clock }: Context, reply: FastifyReply): FastifyReply {
+  return reply.headers({
+    [SERVER_TIME_HEADER]: new Date(clock.now()).toISOString(),
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+}
+
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
@@ -41,7 +49,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     trustProxy: context.settings.trustedProxies,
     // While draining, a request on an open connection is still answered in full.
     return503OnClosing: false,
-    frameworkErrors: (error, _request, reply) => void sendError(context, error, reply),
+    frameworkErrors: (error, _request, reply) =>
+      void sendError(context, error, addCommonHeaders(context, reply)),
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -52,9 +61,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   hangUpWhileDraining(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, new Date(context.clock.now()).toISOString());
-    reply.header('cache-control', 'no-store');
-    reply.header('x-content-type-options', 'nosniff');
+    addCommonHeaders(context, reply);
     done();
   });
   // Any origin may call, since a bearer token is never sent by a browser on its own.

@@ -3,10 +3,14 @@ import type { Db } from '../db/open';
 
 /** Every row of every table as text, to compare a database before and after, or to search it. */
 export async function dumpTables(db: Db): Promise<Record<string, string[]>> {
-  const dump: Record<string, string[]> = {};
-  for (const { name } of await db.introspection.getTables()) {
-    const query = sql<{ row: string }>`select t::text as row from ${sql.raw(name)} t order by 1`;
-    dump[name] = (await query.execute(db)).rows.map(({ row }) => row);
-  }
-  return dump;
+  const tables = await sql<{ name: string }>`
+    select tablename as name from pg_tables where schemaname = 'public'`.execute(db);
+  const dumps = tables.rows.map(({ name }) => {
+    const rows = `array(select t::text from ${name} t order by 1)`;
+    return `select '${name}' as name, ${rows} as rows`;
+  });
+  const { rows } = await sql
+    .raw<{ name: string; rows: string[] }>(dumps.join(' union all '))
+    .execute(db);
+  return Object.fromEntries(rows.map((table) => [table.name, table.rows]));
 }
