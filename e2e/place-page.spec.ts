@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { FRIDAY_EVENING } from '../apps/server/src/testing/test-clock';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { walkTo } from './support/phone';
+import { diskKeys, walkTo } from './support/phone';
 import { button, SMALL_PHONE } from './support/screen';
 
 const level = (page: Page) => page.getByRole('region', { name: 'Crowd level' });
@@ -194,6 +194,29 @@ test('an unreachable server signs nobody out, and the app catches up when it is 
   await expect(level(page)).toContainText('Be the first to count');
   await server.resume();
   await expect(button(page, 'Scan')).toBeEnabled({ timeout: 45_000 });
+});
+
+test('with no server, the app opens on a place from the saved city list', async ({
+  server,
+  phone,
+}) => {
+  const [place, user] = await Promise.all([server.addPlace(), server.signUp()]);
+  await server.count(place, 20);
+  const page = await phone({ as: user, at: place });
+  const saved = () => page.evaluate((key) => localStorage.getItem(key), diskKeys.cityPlaces('BLR'));
+  await expect.poll(saved).not.toBeNull();
+
+  // The app's own files still load, as they would from an installed app.
+  await page.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket('**/events', (socket) => socket.close());
+  await page.goto(`place/${place.id}`);
+  await expect(level(page)).toContainText('Filling up');
+  await expect(level(page)).toContainText('20 counted');
+  await expect(page.getByText(/Offline, as of 19:0\d/)).toBeVisible();
+  await expect(page.getByText('You’re offline. Scanning needs a connection.')).toBeVisible();
 });
 
 test('a count that was missed while the socket was down is fetched when it reconnects', async ({

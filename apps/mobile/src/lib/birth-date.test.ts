@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readBirthDate } from './birth-date';
 
 const NOW = Date.parse('2027-01-08T19:00+05:30');
