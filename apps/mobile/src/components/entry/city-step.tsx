@@ -55,14 +55,14 @@ export function CityStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  choices: layout.wrap,
+  // The rows stretch a little on a tall screen, and all five fit on a short one.
+  choices: { flexGrow: 1, gap: 6 },
   choice: {
     ...layout.row,
     flexGrow: 1,
-    minWidth: '45%',
-    minHeight: 72,
-    padding: space.md,
-    paddingLeft: space.lg,
+    maxHeight: 72,
+    paddingVertical: 10,
+    paddingHorizontal: space.lg,
     justifyContent: 'space-between',
     borderRadius: corner.lg,
     borderWidth: 1,

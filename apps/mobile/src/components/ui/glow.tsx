@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 /** Bright enough to read as light, dim enough that muted text keeps 4.5:1 over it. */
-const PEAK_OPACITY = 0.26;
+const PEAK_OPACITY = 0.18;
 
 /** Light falling on the top of a screen. */
 export function Glow({ tint, strength = 1 }: { tint: string; strength?: number }): ReactElement {
@@ -14,7 +14,7 @@ export function Glow({ tint, strength = 1 }: { tint: string; strength?: number }
         <Defs>
           <RadialGradient id={id} cx={0.7} cy={0} r={1} gradientUnits="userSpaceOnUse">
             <Stop offset={0} stopColor={tint} stopOpacity={PEAK_OPACITY * strength} />
-            <Stop offset={0.5} stopColor={tint} stopOpacity={PEAK_OPACITY * strength * 0.4} />
+            <Stop offset={0.5} stopColor={tint} stopOpacity={PEAK_OPACITY * strength * 0.55} />
             <Stop offset={1} stopColor={tint} stopOpacity={0} />
           </RadialGradient>
         </Defs>
