@@ -40,3 +40,4 @@ export * from './contract/deletion';
 export * from './contract/fixes';
 export * from './contract/moderation';
 export * from './contract/rewards';
+export * from './rules/free';

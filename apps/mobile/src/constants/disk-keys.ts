@@ -8,4 +8,6 @@ export const diskKeys = {
   viewing: 'crowd.viewing',
   clockOffset: 'crowd.clock-offset',
   cityPlaces: (city: City) => `crowd.places.${city}`,
+  alerted: 'crowd.alerted',
+  sharingAnsweredBy: 'crowd.sharing-answered-by',
 } as const;

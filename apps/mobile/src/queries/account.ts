@@ -1,8 +1,9 @@
-import { getMe, signOut as signOutEndpoint } from '@crowd/core';
+import { getMe, signOut as signOutEndpoint, updateMe, type RequestOf } from '@crowd/core';
 import { useQuery } from '@tanstack/react-query';
 import { request } from '@/api/client';
 import { cacheKeys } from '@/constants/cache-keys';
 import { endSession, setUser, useSession } from '@/stores/session';
+import { useAction, type Action } from './action';
 
 /** Keeps the session's copy of the account current. Invalidate `cacheKeys.me` to refresh it. */
 export function useAccountRefresh(): void {
@@ -13,6 +14,15 @@ export function useAccountRefresh(): void {
       setUser(user);
       return user;
     },
+  });
+}
+
+type AccountChange = RequestOf<typeof updateMe>['body'];
+
+export function useUpdateMe(): Action<AccountChange, void> {
+  return useAction({
+    run: async (body: AccountChange) => setUser((await request(updateMe, { body })).user),
+    changes: [cacheKeys.me],
   });
 }
 

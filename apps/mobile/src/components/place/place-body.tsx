@@ -14,8 +14,10 @@ import { AdviceCard } from './advice-card';
 import { LevelCard } from './level-card';
 import { PlaceFootnotes } from './place-footnotes';
 import { PlaceHeading } from './place-heading';
+import { CrewsHere, MadeItHere, MakePlanRow } from './place-plans';
 import { QuieterNearby } from './quieter-nearby';
 import { UsuallyChart } from './usually-chart';
+import { WatchSwitch } from './watch-switch';
 
 interface Props {
   view: PlaceNow;
@@ -49,8 +51,14 @@ export function PlaceBody({ view, query, asOf }: Props): ReactElement {
         {!online && (
           <Note icon="cloud-offline-outline">{`Offline, as of ${describeMoment(asOf, now)}`}</Note>
         )}
+        <MadeItHere place={place} />
         <LevelCard view={view} />
         <AdviceCard view={view} />
+      </View>
+      <CrewsHere place={place} />
+      <View>
+        <WatchSwitch place={place} />
+        <MakePlanRow place={place} />
       </View>
       <QuieterNearby from={place} places={view.quieterNearby} />
       {(online || query.data) && (

@@ -1,13 +1,23 @@
+import type { ReactElement } from 'react';
+import { AutoArrival } from '@/components/plan/auto-arrival';
+import { useAlerts } from '@/hooks/use-alerts';
 import { useLiveEvents } from '@/hooks/use-live-events';
 import { useAccountRefresh } from '@/queries/account';
 import { useCityListEvents } from '@/queries/city-places';
+import { useFriendEvents } from '@/queries/friends';
 import { usePlacePageEvents } from '@/queries/place';
+import { usePlanEvents } from '@/queries/plans';
+import { useWatchEvents } from '@/queries/watches';
 
 /** All that runs for as long as someone is signed in, whichever screen is showing. */
-export function SessionEffects(): null {
+export function SessionEffects(): ReactElement {
   useLiveEvents();
   useAccountRefresh();
   useCityListEvents();
   usePlacePageEvents();
-  return null;
+  useFriendEvents();
+  usePlanEvents();
+  useWatchEvents();
+  useAlerts();
+  return <AutoArrival />;
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { TabPage } from '@/components/ui/tab-page';
-
-export default function FriendsRoute(): ReactElement {
-  return <TabPage title="Friends">{null}</TabPage>;
-}
+export { FriendsScreen as default } from '@/components/friends/friends-screen';
