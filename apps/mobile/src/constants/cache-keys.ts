@@ -1,8 +1,13 @@
-import type { City } from '@crowd/core';
+import type { BoardPeriod, City } from '@crowd/core';
 
 /** Every key of the query cache. */
 export const cacheKeys = {
   me: ['me'],
+  // Under `me`, so that whatever changes the account refreshes them too.
+  badges: ['me', 'badges'],
+  boards: ['me', 'board'],
+  board: (city: City, period: BoardPeriod, cutOff: number) =>
+    ['me', 'board', city, period, cutOff] as const,
   cityPlaces: (city: City) => ['city-places', city] as const,
   search: (city: City, text: string) => ['search', city, text] as const,
   places: ['place'],
@@ -16,4 +21,7 @@ export const cacheKeys = {
   sharingAnsweredBy: ['sharing-answered-by'],
   watches: ['watches'],
   inbox: ['inbox'],
+  ownFixes: ['own-fixes'],
+  moderation: ['moderation'],
+  placeCounts: (id: string) => ['moderation', 'counts', id] as const,
 } as const;

@@ -32,6 +32,7 @@ export function CodeStep(): ReactElement {
         },
         onError: (failure) => {
           if (isRefusal(failure, 'code_not_valid')) setError('Code not valid');
+          else if (isRefusal(failure, 'suspended')) setError(failure.message);
           else showFailure(failure, () => submit(digits));
         },
       },

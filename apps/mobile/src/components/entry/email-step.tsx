@@ -2,6 +2,7 @@ import { emailSchema } from '@crowd/core';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { isRefusal } from '@/api/errors';
+import { ListRow } from '@/components/ui/list-row';
 import { PillButton } from '@/components/ui/pill-button';
 import { TextField } from '@/components/ui/text-field';
 import { showFailure } from '@/components/ui/toast';
@@ -56,6 +57,11 @@ export function EmailStep(): ReactElement {
         autoCorrect={false}
         inputMode="email"
         returnKeyType="send"
+      />
+      <ListRow
+        icon="document-text-outline"
+        title="What is stored, and why"
+        onPress={() => router.push('/privacy')}
       />
     </StepPage>
   );

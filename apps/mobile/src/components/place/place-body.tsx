@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
+import { PlaceUpkeep } from '@/components/fix/place-upkeep';
 import { EmptyView } from '@/components/ui/empty-view';
 import { Bone, LoadingView } from '@/components/ui/loading-view';
 import { Note } from '@/components/ui/note';
@@ -59,6 +60,7 @@ export function PlaceBody({ view, query, asOf }: Props): ReactElement {
       <View>
         <WatchSwitch place={place} />
         <MakePlanRow place={place} />
+        <PlaceUpkeep placeId={place.id} />
       </View>
       <QuieterNearby from={place} places={view.quieterNearby} />
       {(online || query.data) && (

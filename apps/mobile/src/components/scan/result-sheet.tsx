@@ -7,6 +7,7 @@ import { LevelBadge } from '@/components/ui/level-badge';
 import { Panel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { Sheet } from '@/components/ui/sheet';
+import { BADGE_ICONS } from '@/constants/badges';
 import { layout, space } from '@/constants/theme';
 import { describePeople } from '@/lib/people';
 
@@ -19,12 +20,12 @@ function Reward({ scan, xpGained, badges, place }: ScanResult): ReactElement {
         <AppText tone="muted">
           {`You counted ${describePeople(scan.count)}.`}
           {bonus > 0 &&
-            ` That includes ${bonus} bonus XP for the first count here in ${BONUS_AFTER / HOUR} hours.`}
+            ` ${bonus} XP is a bonus for the first count here in ${BONUS_AFTER / HOUR} hours.`}
         </AppText>
       </View>
       {badges.map(({ id, name, rule }) => (
         <Panel key={id} style={styles.badge}>
-          <Icon name="ribbon" size={28} />
+          <Icon name={BADGE_ICONS[id]} size={28} />
           <View style={layout.fill}>
             <AppText size="strong">{`New badge: ${name}`}</AppText>
             <AppText size="small" tone="muted">

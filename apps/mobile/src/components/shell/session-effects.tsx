@@ -7,6 +7,7 @@ import { useCityListEvents } from '@/queries/city-places';
 import { useFriendEvents } from '@/queries/friends';
 import { usePlacePageEvents } from '@/queries/place';
 import { usePlanEvents } from '@/queries/plans';
+import { useModeratorEvents } from '@/queries/rewards';
 import { useWatchEvents } from '@/queries/watches';
 
 /** All that runs for as long as someone is signed in, whichever screen is showing. */
@@ -18,6 +19,7 @@ export function SessionEffects(): ReactElement {
   useFriendEvents();
   usePlanEvents();
   useWatchEvents();
+  useModeratorEvents();
   useAlerts();
   return <AutoArrival />;
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { TabPage } from '@/components/ui/tab-page';
-
-export default function MeRoute(): ReactElement {
-  return <TabPage title="Me">{null}</TabPage>;
-}
+export { MeScreen as default } from '@/components/me/me-screen';

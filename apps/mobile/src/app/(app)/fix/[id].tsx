@@ -1,0 +1,1 @@
+export { SuggestFixScreen as default } from '@/components/fix/fix-screens';
