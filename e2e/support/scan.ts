@@ -7,8 +7,6 @@ import { withCamera, writeCameraFile } from './camera';
 import { drawRoom } from './drawn-room';
 import { test as base, expect } from './fixtures';
 
-const CAMERA_SIZE = { width: 480, height: 640 };
-
 /** A browser with a camera. It shows four drawn people until `film` gives it something else. */
 export const test = base.extend<{ film(frames: Pixels[]): Promise<void> }, { cameraFile: string }>({
   cameraFile: [
@@ -25,7 +23,7 @@ export const test = base.extend<{ film(frames: Pixels[]): Promise<void> }, { cam
   ],
   film: [
     async ({ cameraFile }, provide) => {
-      const film = (frames: Pixels[]) => writeCameraFile(cameraFile, frames, CAMERA_SIZE);
+      const film = (frames: Pixels[]) => writeCameraFile(cameraFile, frames);
       await film([await drawRoom(4)]);
       await provide(film);
     },

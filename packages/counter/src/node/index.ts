@@ -1,3 +1,3 @@
 export { countPath } from './count-path';
 export { type CounterFolders, loadCounter } from './load-counter';
-export { PictureError, readPicture } from './pictures';
+export { listPictures, PictureError, readPicture } from './pictures';

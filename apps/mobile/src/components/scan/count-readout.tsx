@@ -11,7 +11,7 @@ import type { FlowProps } from './scan-stage';
 import { describeRange } from './scan-words';
 
 const BIG_STEP = 10;
-const NO_COUNT = '–';
+const NO_COUNT = '?';
 
 function estimateIn(flow: Flow): Estimate | null {
   if (flow.phase === 'counting') return flow.sweep.reading.estimate;
@@ -83,7 +83,7 @@ export function CountStepper({ flow, dispatch }: FlowProps): ReactElement {
           placeholder={NO_COUNT}
           placeholderTextColor={colour.muted}
           value={review?.typed ?? (estimate ? String(clampCount(estimate.count)) : '')}
-          style={[styles.number, styles.field, !isLocked && styles.editable]}
+          style={[styles.number, styles.field]}
           onFocus={() => dispatch({ type: 'hold' })}
           onChangeText={(text) => dispatch({ type: 'type', text })}
         />
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   number: {
     height: 60,
     fontFamily: font.bold,
-    fontSize: 44,
+    fontSize: 40,
     lineHeight: 60,
     textAlign: 'center',
     color: colour.text,
@@ -120,8 +120,8 @@ const styles = StyleSheet.create({
     // A line height sets an iOS field's text off centre.
     lineHeight: undefined,
     borderRadius: corner.md,
+    backgroundColor: colour.veil,
   },
-  editable: { backgroundColor: colour.veil },
   step: {
     ...layout.centred,
     width: TAP_SIZE,

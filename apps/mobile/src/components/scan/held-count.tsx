@@ -32,9 +32,9 @@ export function CountedCrowd({ count, tint }: { count: number; tint: string }): 
 }
 
 function describeEnd({ endedBy }: Review): string {
-  if (endedBy === 'full_turn') return 'That’s a full turn. The camera is off.';
+  if (endedBy === 'full_turn') return 'That’s a full turn, so it’s off now.';
   const isNews = endedBy && endedBy !== 'paused';
-  return isNews ? `${STOP_WORDS[endedBy].title}. Your count is kept.` : 'The camera is off.';
+  return isNews ? `${STOP_WORDS[endedBy].title}. Your count is kept.` : 'It’s off now.';
 }
 
 /** Stands where the picture was, once the sweep is over. */
@@ -46,7 +46,7 @@ export function HeldCount(props: { review: Review; onRestart?: () => void }): Re
       <CountedCrowd count={parseCount(review.typed) ?? count} tint={colour.text} />
       <View role="status">
         <AppText size="lead" centred>
-          {`Counted ${atLeast ? 'at least' : 'about'} ${describePeople(count)}`}
+          {`The camera saw ${atLeast ? 'at least' : 'about'} ${describePeople(count)}`}
         </AppText>
         <AppText size="small" tone="muted" centred>
           {describeEnd(review)}
@@ -68,5 +68,5 @@ export function HeldCount(props: { review: Review; onRestart?: () => void }): Re
 
 const styles = StyleSheet.create({
   held: { ...layout.centred, gap: space.lg, padding: space.lg },
-  crowd: { width: '80%', maxWidth: 300, gap: space.sm },
+  crowd: { alignSelf: 'center', width: '80%', maxWidth: 300, gap: space.sm },
 });

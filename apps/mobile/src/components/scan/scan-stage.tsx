@@ -6,11 +6,12 @@ import { AppText } from '@/components/ui/app-text';
 import { EmptyView } from '@/components/ui/empty-view';
 import { PillButton } from '@/components/ui/pill-button';
 import { RoundButton } from '@/components/ui/round-button';
+import { LEVEL_LOOKS } from '@/constants/levels';
 import { colour, corner, layout, space } from '@/constants/theme';
 import { goBack } from '@/lib/go-back';
 import { openSettings } from '@/lib/open-settings';
 import { usesCamera, type Flow, type FlowEvent } from '@/lib/scan/flow';
-import { HeldCount } from './held-count';
+import { CountedCrowd, HeldCount } from './held-count';
 import { LiveCamera } from './live-camera';
 import { PersonMarks } from './person-marks';
 import { PrivacySheet } from './privacy-sheet';
@@ -98,6 +99,12 @@ export function ScanStage({ flow, dispatch, title, backTo, sends, children }: Pr
               {flow.phase === 'review' && (
                 <HeldCount review={flow} onRestart={sends ? restart : undefined} />
               )}
+              {flow.phase === 'done' && (
+                <CountedCrowd
+                  count={flow.result.scan.count}
+                  tint={LEVEL_LOOKS[flow.result.place.level].colour}
+                />
+              )}
             </ScrollView>
           )}
         </View>
@@ -132,7 +139,7 @@ export function ScanStage({ flow, dispatch, title, backTo, sends, children }: Pr
 }
 
 const styles = StyleSheet.create({
-  column: { ...layout.column, flex: 1, gap: space.md },
+  column: { ...layout.column, flex: 1, gap: space.sm },
   bar: { ...layout.row, paddingHorizontal: space.lg },
   stage: {
     flex: 1,
@@ -144,5 +151,5 @@ const styles = StyleSheet.create({
   },
   still: { flexGrow: 1, justifyContent: 'center' },
   panel: { flexGrow: 0 },
-  controls: { paddingHorizontal: space.lg, gap: space.sm },
+  controls: { paddingTop: space.xs, paddingHorizontal: space.lg, gap: space.sm },
 });

@@ -7,7 +7,6 @@ import { AppText } from '@/components/ui/app-text';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { PillButton } from '@/components/ui/pill-button';
 import { colour, corner, space } from '@/constants/theme';
-import { describePeople } from '@/lib/people';
 import { scanBlockFor, type ScanBlock } from '@/lib/scan-block';
 import { isSending, reviewOf, type Review } from '@/lib/scan/flow';
 import { parseCount } from '@/lib/scan/typed-count';
@@ -77,7 +76,7 @@ export function SendControls({ page, ...props }: FlowProps & { page: PlacePage }
         <ConfirmDialog
           open
           title="Take a second look"
-          message={`The camera counted about ${review.estimate.count}, and you put ${count}. Are there really ${describePeople(count)} at ${page.place.name}?`}
+          message={`The camera saw about ${review.estimate.count}, and you put ${count}. Is that right for ${page.place.name}?`}
           confirmLabel={`Yes, send ${count}`}
           cancelLabel="Change it"
           onConfirm={send}

@@ -1,7 +1,7 @@
 import { CAMERA_RESOLUTION } from '@crowd/counter';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '@/constants/theme';
+import { corner } from '@/constants/theme';
 
 const UPRIGHT_ASPECT = CAMERA_RESOLUTION.height / CAMERA_RESOLUTION.width;
 
@@ -17,17 +17,18 @@ interface Props {
 export function Viewfinder(props: Props): ReactElement {
   const { aspect = UPRIGHT_ASPECT, mirrored, overlay, children } = props;
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  // Filling the room with a webcam's wide frame would hide half of the people that it counts.
-  const width = aspect < 1 ? Math.max(room.width, room.height * aspect) : room.width;
+  const height = room.width / aspect;
+  // The whole width shows, since everyone in it is counted. Room to spare goes to the guide below.
+  const spare = room.height - height;
+  const top = spare > 0 && aspect < 1 ? 0 : spare / 2;
 
   return (
     <View
       aria-hidden
-      testID="viewfinder"
-      style={[StyleSheet.absoluteFill, layout.centred]}
+      style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
-      <View style={{ width, height: width / aspect }}>
+      <View style={[styles.picture, { top, height }]}>
         {children}
         <View style={[StyleSheet.absoluteFill, mirrored && styles.mirrored]}>{overlay}</View>
       </View>
@@ -35,4 +36,7 @@ export function Viewfinder(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  picture: { overflow: 'hidden', borderRadius: corner.xl },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,4 +1,3 @@
-import { CAMERA_RESOLUTION } from '@crowd/counter';
 import type { WorkerReply } from './counter-worker';
 import { MIN_FRAME_GAP, type CameraFailure, type FeedEvent } from './feed';
 import { openPreview } from './web-preview';
@@ -51,8 +50,6 @@ export function startWebFeed(container: HTMLElement, { report, onShape }: Listen
     const measure = (): void => onShape({ aspect: video.videoWidth / video.videoHeight, mirrored });
     video.onresize = measure;
     measure();
-    // expo-camera asks for no size, and gets 640×480. A camera that has no more is still of use.
-    track.applyConstraints(CAMERA_RESOLUTION).catch(console.warn);
   }
 
   async function count(video: HTMLVideoElement): Promise<void> {
