@@ -2,11 +2,11 @@ import { tidy } from './clean/names';
 import { toRecord } from './clean/to-record';
 import { listFiles, readRows } from './read/files';
 import { RefusedFile, type Problem } from './read/row';
-import { openSourceOf, type VenueRecord } from './record';
+import { isOlder, openSourceOf, type VenueRecord } from './record';
 import { compareText } from './text';
 
 /** Bounds the memory of one run: several times all five cities' venues in every open source. */
-export const MAX_VENUE_ROWS = 200_000;
+const MAX_VENUE_ROWS = 200_000;
 
 export interface RowLabel {
   file: string;
@@ -61,6 +61,10 @@ export async function readBatch(
         throw new RefusedFile(`the run is over the limit of ${MAX_VENUE_ROWS} venues; split it`);
       }
     });
+  }
+  for (const { key, date } of batch.closures) {
+    const open = newest.get(key);
+    if (open && !isOlder(date, open.date)) newest.delete(key);
   }
   return { ...batch, records: [...newest.values()] };
 }

@@ -2,7 +2,7 @@ import { categorySchema, citySchema, idSchema, typedText, type LatLng } from '@c
 import { z } from 'zod';
 import { openSourceOf, type PlaceFacts, type VenueRecord } from './record';
 
-export const CREDIT =
+const CREDIT =
   '© OpenStreetMap contributors, ODbL 1.0. Overture Maps Foundation, CDLA-Permissive-2.0.';
 
 const textSchema = typedText(200, 'Empty');

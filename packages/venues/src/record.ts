@@ -52,6 +52,11 @@ export function openSourceOf(sourceId: string | null): 'osm' | 'overture' | null
   return sourceId?.startsWith('overture/') ? 'overture' : null;
 }
 
+/** A record with no date is taken as current. */
+export function isOlder(date: string | null, than: string | null): boolean {
+  return date !== null && than !== null && date < than;
+}
+
 /** No source is more exact, and further digits would only swell a city's list. */
 export function toTheMetre({ lat, lng }: LatLng): LatLng {
   return { lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) };

@@ -38,6 +38,6 @@ export class CitySearches {
       .where('status', '=', 'active')
       .orderBy('id')
       .execute();
-    return new PlaceSearch(city, places);
+    return PlaceSearch.build(city, places);
   }
 }

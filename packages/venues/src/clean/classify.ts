@@ -62,6 +62,6 @@ function otherTrade(category: Category, folded: string, cuisine = ''): string | 
   const isCounter = cuisine.split(';').every((served) => COUNTER_CUISINES.has(served));
   if (category === 'cafe' && isCounter) return cuisine;
   const trade = OTHER_TRADE.exec(folded)?.[0].trim();
-  // In India many a licensed bar is called a hotel or a restaurant.
-  return category === 'pub' && (trade === 'hotel' || trade === 'restaurant') ? undefined : trade;
+  // Many a licensed bar calls itself a restaurant.
+  return category === 'pub' && trade === 'restaurant' ? undefined : trade;
 }

@@ -32,13 +32,14 @@ const TABLE: [Category | null, Kind['trust'], string][] = [
     'pub',
     'firm',
     `irish_pub brewpub microbrewery taproom biergarten beer_garden beach_bar
-    speakeasy dive_bar whiskey_bar sake_bar tiki_bar gay_bar piano_bar champagne_bar
+    speakeasy
     restobar resto_bar shack beach_shack`,
   ],
   [
     'pub',
     'loose',
-    'pub bar gastropub cocktail_bar lounge brewery beer_bar wine_bar sports_bar hotel_bar hookah_bar',
+    `pub bar gastropub cocktail_bar lounge brewery beer_bar wine_bar sports_bar hotel_bar hookah_bar
+    dive_bar whiskey_bar sake_bar tiki_bar gay_bar piano_bar champagne_bar`,
   ],
   ['pub', 'maybe', 'bar_and_grill_restaurant tapas_bar'],
   [

@@ -27,7 +27,7 @@ export function signatureOf(city: City, name: string): Signature {
     const core = squash(chain.name);
     return { words: [core], core, whole: core, isChain: true };
   }
-  const folded = fold(name);
+  const folded = unglued(fold(name));
   const distinctive = (text: string): string[] =>
     text.split(' ').filter((word) => word && !GENERIC_WORDS.has(word));
   const choices = [distinctive(withoutAreaNames(city, folded)), distinctive(folded)];
@@ -35,6 +35,12 @@ export function signatureOf(city: City, name: string): Signature {
   const whole = folded.replace(/^the | and | /g, '');
   // "Tito's" and "Tito" are one name.
   return { words, core: words.join('').replace(/(?<=...)s$/, ''), whole, isChain: false };
+}
+
+/** Names taken from social media handles have lost their spaces: "thelibrarycafe". */
+function unglued(folded: string): string {
+  const parts = /^(the)?(cafe)?(\w{4,}?)(cafe|coffee|restobar|lounge)?$/.exec(folded);
+  return parts?.[2] || parts?.[4] ? parts.slice(1).filter(Boolean).join(' ') : folded;
 }
 
 /**

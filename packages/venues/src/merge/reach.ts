@@ -4,10 +4,10 @@ import type { Likeness } from './likeness';
 
 /**
  * How far apart, in metres, two records of one venue may be. Two pins from a careful source
- * disagree least; Overture's stray most. A chain gets less room, since its next branch may be
- * across the road.
+ * disagree least; Overture's stray most. A café chain gets less room, since its next branch
+ * may be across the road.
  */
-const CAREFUL = { same: 200, chain: 70, close: 60 };
+const CAREFUL = { same: 200, chain: 70, close: 100 };
 const LOOSE = { same: 400, chain: 120, close: 120 };
 /** A chain's record may come further to a branch that has none from its source yet. */
 const OTHER_SOURCE_CHAIN_METRES = 250;
@@ -17,8 +17,8 @@ const OTHER_CATEGORY_METRES = 60;
 const FAINT_METRES = 20;
 /** A weak pin for a name that no other place around has. Overture's Leopold Cafe is 1.2 km off. */
 export const STRAY_METRES = 1500;
-/** The same when Overture lists a name twice, which may also be a second branch. */
-const REPEAT_METRES = 1000;
+/** The same when Overture repeats a name, which may also be a second branch. */
+const REPEAT_METRES = 1200;
 
 export type Sighting = Pick<
   VenueRecord,
@@ -42,7 +42,7 @@ export function reachOf(
   if (likeness === 'faint') return a.category === b.category ? FAINT_METRES : -1;
   if (likeness !== 'identical' && a.category !== b.category) return OTHER_CATEGORY_METRES;
   const reach = arePeers(a, b) && a.pin !== 'overture' ? CAREFUL : LOOSE;
-  if (!isChain) return likeness === 'close' ? reach.close : reach.same;
+  if (!isChain || a.category !== 'cafe') return likeness === 'close' ? reach.close : reach.same;
   return joined.some((other) => arePeers(a, other)) ? reach.chain : OTHER_SOURCE_CHAIN_METRES;
 }
 

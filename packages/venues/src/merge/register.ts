@@ -2,7 +2,7 @@ import { distanceMetres } from '@crowd/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { Closure } from '../batch';
 import { append } from '../multimap';
-import { openSourceOf, SOURCES, type VenueRecord } from '../record';
+import { isOlder, openSourceOf, SOURCES, type VenueRecord } from '../record';
 import { squash } from '../text';
 import { mostTrustedFirst } from './facts';
 import { placeIdFor } from './place-id';
@@ -55,7 +55,8 @@ export class Register {
   withdraw(closures: Closure[]): void {
     for (const { key, date } of closures) {
       const held = this.held(key);
-      if (held && !isOlder(date, held.date)) this.replace(held, { ...held, withdrawn: true });
+      if (held && !isOlder(date, held.date))
+        this.replace(held, { ...held, date: date ?? held.date, withdrawn: true });
     }
   }
 
@@ -143,9 +144,4 @@ export class Register {
     if (record.sourceId) append(this.bySourceId, record.sourceId, venue);
     this.builtFinder?.add(venue, record);
   }
-}
-
-/** A record with no date is taken as current. */
-function isOlder(date: string | null, than: string | null): boolean {
-  return date !== null && than !== null && date < than;
 }

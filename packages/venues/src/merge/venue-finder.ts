@@ -8,8 +8,8 @@ import { areComparable, mayHaveStrayed, reachOf, STRAY_METRES, type Sighting } f
 const CELL_DEGREES = 0.0045;
 /** Names are compared only if some word of each starts alike. */
 const INITIAL_LETTERS = 2;
-/** Overture often lists one venue twice, but seldom three times. */
-const MAX_TIMES_FOR_A_RARE_NAME = 2;
+/** Overture may list one venue a few times. A name that it lists more often is a chain's. */
+const MAX_TIMES_FOR_A_RARE_NAME = 4;
 
 interface Entry<Venue> {
   venue: Venue;

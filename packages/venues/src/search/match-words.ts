@@ -15,15 +15,21 @@ export interface WordMatch {
   isWhole: boolean;
 }
 
+/** The items that one typed word could mean, and the cost of each. A Map will do. */
+export interface Found<Item> {
+  keys(): Iterable<Item>;
+  get(item: Item): number | undefined;
+}
+
 const isTelling = (word: string): boolean => !GENERIC_WORDS.has(word) && !FILLERS.has(word);
 
 /**
- * Scores the items that account for the typed words. `find` gives each item's cost for one word.
+ * Scores the items that account for the typed words.
  * At most one telling word may stay unmatched, and only if another matched.
  */
 export function matchWords<Item>(
   words: string[],
-  find: (typed: string) => Map<Item, number>,
+  find: (typed: string) => Found<Item>,
 ): Map<Item, WordMatch> {
   const spans = words.flatMap((_, from) =>
     words.slice(from, from + MAX_JOINED).map((_word, extra) => {

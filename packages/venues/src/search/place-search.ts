@@ -1,14 +1,15 @@
 import type { Category, City, LatLng } from '@crowd/core';
+import { setImmediate } from 'node:timers/promises';
 import { GEOGRAPHY, type Area } from '../geography';
-import { append } from '../multimap';
 import { compareText, squash, wordsOf } from '../text';
-import { matchWords } from './match-words';
+import { matchWords, type Found } from './match-words';
 import { TermIndex } from './term-index';
 
 const MAX_NAMES = 30;
 /** Room for every branch of the largest chain, since only the app knows which is nearest. */
 const MAX_PLACES = 400;
 const MAX_AREAS = 5;
+const PLACES_BETWEEN_PAUSES = 500;
 /** Further words cost time and add nothing. */
 const MAX_QUERY_WORDS = 8;
 /** A word found in the name beats the same word found in the area, branch or category. */
@@ -41,54 +42,74 @@ export interface SearchResult<Place> {
 
 /** Places that share a name, an area or a category are indexed once, as a group. */
 interface Group<Place> {
-  places: Place[];
+  places: Indexed<Place>[];
   surcharge: number;
 }
 
 interface Indexed<Place> {
   place: Place;
+  groups: Group<Place>[];
   squashedName: string;
   squashedNames: string[];
 }
 
 /** One city's places, searchable by name, other name, area, branch and category. */
 export class PlaceSearch<Place extends Searchable> {
-  private readonly groups = new TermIndex<Group<Indexed<Place>>>();
+  private readonly groups = new TermIndex<Group<Place>>();
+  private readonly groupsByText = new Map<string, Group<Place>>();
   private readonly areas = new TermIndex<Area>();
   /** The names that a place with a confirmed pin bears; they are the better known. */
   private readonly confirmedNames = new Set<string>();
 
-  constructor(city: City, places: Place[]) {
-    const byName = new Map<string, Indexed<Place>[]>();
-    const byContext = new Map<string, Indexed<Place>[]>();
-    const gazetteer = new Map(GEOGRAPHY[city].areas.map((area) => [area.name, area]));
-    for (const place of places) {
-      const names = [place.name, ...place.otherNames];
-      const squashedNames = names.map(squash);
-      const indexed = { place, squashedName: squashedNames[0] ?? '', squashedNames };
-      if (place.pinConfirmed) this.confirmedNames.add(indexed.squashedName);
-      for (const name of names) append(byName, name, indexed);
-      const spellings = gazetteer.get(place.area)?.otherNames ?? [];
-      const context = [
-        place.area,
-        ...spellings,
-        place.branch ?? '',
-        CATEGORY_WORDS[place.category],
-      ];
-      for (const text of context) append(byContext, text, indexed);
+  /** Pauses now and then, since a large city takes long enough to hold up other requests. */
+  static async build<Place extends Searchable>(
+    city: City,
+    places: Place[],
+  ): Promise<PlaceSearch<Place>> {
+    const search = new PlaceSearch<Place>();
+    const { areas } = GEOGRAPHY[city];
+    for (const area of areas) {
+      for (const name of [area.name, ...area.otherNames])
+        search.areas.addPhrase(wordsOf(name), area);
     }
-    for (const [name, named] of byName)
-      this.groups.addPhrase(wordsOf(name), { places: named, surcharge: 0 });
-    for (const [text, there] of byContext)
-      this.groups.addPhrase(wordsOf(text), { places: there, surcharge: BESIDE_THE_NAME });
-    for (const area of gazetteer.values()) {
-      for (const name of [area.name, ...area.otherNames]) this.areas.addPhrase(wordsOf(name), area);
+    const spellings = new Map(areas.map(({ name, otherNames }) => [name, otherNames]));
+    for (const [count, place] of places.entries()) {
+      if (count % PLACES_BETWEEN_PAUSES === 0) await setImmediate();
+      search.add(place, spellings.get(place.area) ?? []);
     }
+    return search;
   }
 
   search(query: string): SearchResult<Place> {
     const words = wordsOf(query).slice(0, MAX_QUERY_WORDS);
     return { places: this.findPlaces(words), areas: this.findAreas(words) };
+  }
+
+  private add(place: Place, areaSpellings: string[]): void {
+    const names = [place.name, ...place.otherNames];
+    const squashedNames = names.map(squash);
+    const context = [
+      place.area,
+      ...areaSpellings,
+      place.branch ?? '',
+      CATEGORY_WORDS[place.category],
+    ];
+    const groups = [
+      ...names.map((name) => this.groupFor(name, 0)),
+      ...context.map((text) => this.groupFor(text, BESIDE_THE_NAME)),
+    ];
+    const indexed = { place, groups, squashedName: squashedNames[0] ?? '', squashedNames };
+    for (const group of groups) group.places.push(indexed);
+    if (place.pinConfirmed) this.confirmedNames.add(indexed.squashedName);
+  }
+
+  private groupFor(text: string, surcharge: number): Group<Place> {
+    let group = this.groupsByText.get(surcharge + text);
+    if (!group) {
+      this.groupsByText.set(surcharge + text, (group = { places: [], surcharge }));
+      this.groups.addPhrase(wordsOf(text), group);
+    }
+    return group;
   }
 
   private findPlaces(words: string[]): SearchResult<Place>['places'] {
@@ -119,13 +140,16 @@ export class PlaceSearch<Place extends Searchable> {
       .slice(0, MAX_PLACES);
   }
 
-  private placesFor(typed: string): Map<Indexed<Place>, number> {
-    const costs = new Map<Indexed<Place>, number>();
-    for (const [{ places, surcharge }, match] of this.groups.find(typed)) {
-      const cost = match + surcharge;
-      for (const place of places) if (cost < (costs.get(place) ?? Infinity)) costs.set(place, cost);
-    }
-    return costs;
+  /** Lists places only on demand, since a word such as "cafe" matches most of the city. */
+  private placesFor(typed: string): Found<Indexed<Place>> {
+    const costs = this.groups.find(typed);
+    const costIn = (group: Group<Place>): number =>
+      (costs.get(group) ?? Infinity) + group.surcharge;
+    return {
+      keys: () => [...costs.keys()].flatMap(({ places }) => places),
+      get: ({ groups }) =>
+        groups.reduce((least, group) => Math.min(least, costIn(group)), Infinity),
+    };
   }
 
   private findAreas(words: string[]): SearchResult<Place>['areas'] {

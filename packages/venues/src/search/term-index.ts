@@ -21,6 +21,8 @@ export class TermIndex<Item> {
       if (start + 1 < words.length) this.add(word + words[start + 1], item);
       if (start + 2 < words.length) this.add(words.slice(start).join(''), item);
     });
+    // Someone who drops the spaces drops the "&" too.
+    if (words.includes('and')) this.add(words.filter((word) => word !== 'and').join(''), item);
   }
 
   /** Each item that `typed` could mean, with the cost of its best match. */
