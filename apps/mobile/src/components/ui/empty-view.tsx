@@ -7,7 +7,8 @@ import { Icon, type IconName } from './icon';
 import { PillButton } from './pill-button';
 
 interface Props {
-  icon: IconName;
+  /** Left out where room is short. */
+  icon?: IconName;
   title: string;
   /** What to do next. */
   message?: string;
@@ -17,9 +18,11 @@ interface Props {
 export function EmptyView({ icon, title, message, action }: Props): ReactElement {
   return (
     <View style={styles.view}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={28} />
-      </View>
+      {icon && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={28} />
+        </View>
+      )}
       <AppText size="lead" centred>
         {title}
       </AppText>

@@ -1,0 +1,1 @@
+export { DrawnMap as CityMap } from './drawn-map';

@@ -1,0 +1,79 @@
+import { freshnessOfPlace, partyPixels, type KnownLevel, type PlaceSummary } from '@crowd/core';
+import { TAP_SIZE } from '@/constants/theme';
+import { describePlace } from '../place-words';
+import { isLive, type LivePlace } from '../shown-places';
+import type { Point } from './camera';
+import type { Cluster } from './clusters';
+import { artFor, type PinArt, type PinLook } from './pin-art';
+
+/** What either map draws for one place or one group of them. */
+export interface Pin extends Cluster {
+  /** The same for as long as the group keeps its first place. */
+  id: string;
+  art: PinArt;
+  /** For screen readers. */
+  label: string;
+  /** The name of the place that the pin shows; null for a grey group. */
+  name: string | null;
+  /** Null for a grey pin. */
+  level: KnownLevel | null;
+}
+
+function lookOf(first: PlaceSummary, size: number, live: LivePlace[], now: number): PinLook {
+  const [lead, ...rest] = live;
+  if (!lead) return size > 1 ? { kind: 'group', size } : { kind: 'grey', of: first.category };
+  return {
+    kind: 'live',
+    level: lead.level,
+    count: Math.round(lead.medianCount ?? 0),
+    faded: freshnessOfPlace(lead, now) === 'faded',
+    figures: lead.category === 'party' ? partyPixels(lead.medianCount) : 0,
+    others: size - 1,
+    behind: [...new Set(rest.map(({ level }) => level))].sort(),
+  };
+}
+
+/** A group wears its latest count, so a live place is never lost among grey ones. */
+export function pinFor(cluster: Cluster, places: readonly PlaceSummary[], now: number): Pin {
+  const { members } = cluster;
+  let firstIndex = Infinity;
+  const live: LivePlace[] = [];
+  for (let at = 0; at < members.length; at++) {
+    const index = members[at] as number;
+    const place = places[index] as PlaceSummary;
+    if (index < firstIndex) firstIndex = index;
+    if (isLive(place, now)) live.push(place);
+  }
+  live.sort(
+    (a, b) => Number(a.lastCountAt < b.lastCountAt) - Number(a.lastCountAt > b.lastCountAt),
+  );
+
+  const first = places[firstIndex] as PlaceSummary;
+  const [lead] = live;
+  const shown = lead ?? (members.length === 1 ? first : null);
+  const group = members.length > 1 && `${members.length} places around ${first.area}`;
+  const label = [group, group && lead && `${live.length} live`, shown && describePlace(shown, now)];
+  return {
+    ...cluster,
+    id: first.id,
+    art: artFor(lookOf(first, members.length, live, now)),
+    label: label.filter(Boolean).join(', '),
+    name: shown?.name ?? null,
+    level: lead?.level ?? null,
+  };
+}
+
+/** The pin under a finger. A small pin answers for a thumb's width around it. */
+export function pinAt(pins: readonly Pin[], touch: Point, zoom: number): Pin | undefined {
+  let nearest: Pin | undefined;
+  let least = Infinity;
+  for (const pin of pins) {
+    const [left, top, width, height] = pin.art.frame;
+    const across = Math.abs((touch.x - pin.x) * 2 ** zoom - left - width / 2);
+    const down = Math.abs((touch.y - pin.y) * 2 ** zoom - top - height / 2);
+    const isUnder =
+      across <= Math.max(width, TAP_SIZE) / 2 && down <= Math.max(height, TAP_SIZE) / 2;
+    if (isUnder && across + down < least) [nearest, least] = [pin, across + down];
+  }
+  return nearest;
+}
