@@ -1,58 +1,58 @@
-import { type Frame, layoutOf, type Pixels, type Rect, type Size } from './pixels';
+import { type Frame, type Pixels, type Size, type Words, wordsOf } from './pixels';
 
 interface Taps {
   first: number;
   weights: number[];
 }
 
-/** For each of `to` output pixels, a triangle filter over the `span` source pixels from `start`. */
-function triangleTaps(start: number, span: number, to: number): Taps[] {
-  const step = span / to;
+/** For each of `to` output pixels, a triangle filter over the `from` source pixels. */
+function triangleTaps(from: number, to: number): Taps[] {
+  const step = from / to;
   const reach = Math.max(1, step);
   return Array.from({ length: to }, (_, i) => {
     const centre = (i + 0.5) * step - 0.5;
     const first = Math.max(0, Math.ceil(centre - reach));
-    const last = Math.min(span - 1, Math.floor(centre + reach));
+    const last = Math.min(from - 1, Math.floor(centre + reach));
     const weights = Array.from(
       { length: last - first + 1 },
       (_, k) => 1 - Math.abs(first + k - centre) / reach,
     );
     const sum = weights.reduce((a, b) => a + b);
-    return { first: start + first, weights: weights.map((weight) => weight / sum) };
+    return { first, weights: weights.map((weight) => weight / sum) };
   });
 }
 
-function resample(source: Pixels, crop: Rect, { width, height }: Size): Pixels {
-  const { red, green, blue, pixelBytes, rowBytes } = layoutOf(source);
-  const channels = [red, green, blue];
-  const across = triangleTaps(0, crop.width, width);
-  const data = new Uint8ClampedArray(width * height * 3);
-  const row = new Float32Array(crop.width * pixelBytes);
+function resample(source: Words, { width, height }: Size): Pixels {
+  const { words, wordsPerRow, red, green, blue } = source;
+  const across = triangleTaps(source.width, width);
+  const data = new Uint8ClampedArray(width * height * 4);
+  const row = new Float32Array(source.width * 3);
   let to = 0;
-  for (const down of triangleTaps(crop.y, crop.height, height)) {
+  for (const down of triangleTaps(source.height, height)) {
     row.fill(0);
     down.weights.forEach((weight, k) => {
-      const from = (down.first + k) * rowBytes + crop.x * pixelBytes;
-      for (let i = 0; i < row.length; i++) row[i]! += source.data[from + i]! * weight;
+      for (let i = 0, from = (down.first + k) * wordsPerRow; i < row.length; i += 3, from++) {
+        const word = words[from]!;
+        row[i]! += ((word >> red) & 255) * weight;
+        row[i + 1]! += ((word >> green) & 255) * weight;
+        row[i + 2]! += ((word >> blue) & 255) * weight;
+      }
     });
     for (const { first, weights } of across) {
-      for (const channel of channels) {
+      for (let channel = 0; channel < 3; channel++) {
         let sum = 0;
-        for (let k = 0; k < weights.length; k++) {
-          sum += row[(first + k) * pixelBytes + channel]! * weights[k]!;
-        }
-        data[to++] = sum;
+        for (let k = 0; k < weights.length; k++)
+          sum += row[(first + k) * 3 + channel]! * weights[k]!;
+        data[to + channel] = sum;
       }
+      to += 4;
     }
   }
-  return { data, width, height, format: 'RGB' };
+  return { data, width, height, format: 'RGBX' };
 }
 
 /** A frame over pixels in memory, for where no platform does the scaling. Too slow for a phone. */
 export function frameOf(pixels: Pixels): Frame {
-  return {
-    width: pixels.width,
-    height: pixels.height,
-    read: (crop, size) => resample(pixels, crop, size),
-  };
+  const source = wordsOf(pixels);
+  return { width: pixels.width, height: pixels.height, read: (size) => resample(source, size) };
 }

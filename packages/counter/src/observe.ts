@@ -1,29 +1,18 @@
-import { detect } from './detections';
-import { type Look, lookAt, type Zoom } from './looks';
+import { FITTED } from './fitted';
+import { type Look, lookAt } from './looks';
 import type { ModelName, ModelOutputs } from './models';
 import { type LightProblem, type Overview, takeOverview } from './overview';
-import { type Frame, packRgb, readExactly, type Rect } from './pixels';
-import { DETECTION_LIMITS, weigh } from './soft-count';
+import { type Frame, packRgb, readWords, type Rect } from './pixels';
+import { candidatesIn, marksOf, type Sighting, weigh } from './soft-count';
 
 /** `rgb` fills its whole buffer. The outputs are read before the next run, so may be reused. */
 export type RunModel = (model: ModelName, rgb: Uint8Array<ArrayBuffer>) => ModelOutputs;
 export type RunModelAsync = (...input: Parameters<RunModel>) => Promise<ModelOutputs>;
 
-/** Where a share of the count was seen, in fractions of the frame. */
-export interface Sighting {
-  x: number;
-  y: number;
-  people: number;
-}
-
-export interface View {
+export interface View extends Pick<Overview, 'thumbnail' | 'blank'> {
   problem: null;
   /** The frame's width over its height. */
   aspect: number;
-  thumbnail: number[];
-  blank: boolean;
-  zoom: Zoom;
-  region: Rect;
   sightings: Sighting[];
   marks: Rect[];
 }
@@ -31,46 +20,22 @@ export interface View {
 /** All that is kept of a frame: plain data, which can cross from a worklet or a worker. */
 export type Observation = View | { problem: LightProblem };
 
-/** Weaker boxes count for a little, but can span whole groups, so they are not drawn. */
-const MIN_MARK_LOGIT = -0.6;
-/** In people. Lighter boxes add nothing that shows in a count. */
-const MIN_SIGHTING = 0.005;
-
-function inputFor(frame: Frame, look: Look, overview: Overview): Uint8Array<ArrayBuffer> {
+function inputFor(frame: Frame, look: Look, { gain }: Overview): Uint8Array<ArrayBuffer> {
   'worklet';
-  return packRgb(readExactly(frame, look.crop, look.input), overview.gain, look.mirrored);
-}
-
-function inFrame({ x, y, width, height }: Rect, { region, mirrored }: Look): Rect {
-  'worklet';
-  const left = Math.max(0, mirrored ? 1 - x - width : x);
-  const right = Math.min(1, mirrored ? 1 - x : x + width);
-  const top = Math.max(0, y);
-  return {
-    x: region.x + left * region.width,
-    y: region.y + top * region.height,
-    width: (right - left) * region.width,
-    height: (Math.min(1, y + height) - top) * region.height,
-  };
+  return packRgb(readWords(frame, look.picture), look.input, gain, look.mirrored);
 }
 
 function viewOf(frame: Frame, look: Look, overview: Overview, outputs: ModelOutputs): View {
   'worklet';
-  const detections = detect(outputs, look.input, DETECTION_LIMITS);
-  const weights = weigh(detections);
-  const sightings: Sighting[] = [];
-  const marks: Rect[] = [];
-  detections.forEach((detection, i) => {
-    const people = weights[i]!;
-    if (people < MIN_SIGHTING) return;
-    const box = inFrame(detection, look);
-    sightings.push({ x: box.x + box.width / 2, y: box.y + box.height / 2, people });
-    if (detection.logit >= MIN_MARK_LOGIT) marks.push(box);
-  });
-  const { thumbnail, blank } = overview;
-  const { zoom, region } = look;
-  const aspect = frame.width / frame.height;
-  return { problem: null, aspect, thumbnail, blank, zoom, region, sightings, marks };
+  const candidates = candidatesIn(outputs, look);
+  return {
+    problem: null,
+    aspect: frame.width / frame.height,
+    thumbnail: overview.thumbnail,
+    blank: overview.blank,
+    sightings: weigh(candidates, FITTED),
+    marks: marksOf(candidates),
+  };
 }
 
 /**

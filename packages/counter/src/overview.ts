@@ -1,4 +1,4 @@
-import { type Frame, layoutOf, readExactly, type Size } from './pixels';
+import { type Frame, readWords, type Size } from './pixels';
 
 export type LightProblem = 'too_dark' | 'lens_covered';
 
@@ -59,10 +59,7 @@ export function takeOverview(frame: Frame): Overview {
   'worklet';
   const width = THUMBNAIL.width * OVERSAMPLING;
   const height = THUMBNAIL.height * OVERSAMPLING;
-  const whole = { x: 0, y: 0, width: frame.width, height: frame.height };
-  const pixels = readExactly(frame, whole, { width, height });
-  const { data } = pixels;
-  const { red, green, blue, pixelBytes, rowBytes } = layoutOf(pixels);
+  const { words, wordsPerRow, red, green, blue } = readWords(frame, { width, height });
 
   // The brightest channel stands for grey, so that a room under coloured light is not called dark.
   const levels: number[] = [];
@@ -75,10 +72,10 @@ export function takeOverview(frame: Frame): Overview {
       let b = 0;
       for (let y = top; y < top + OVERSAMPLING; y++) {
         for (let x = left; x < left + OVERSAMPLING; x++) {
-          const at = y * rowBytes + x * pixelBytes;
-          r += data[at + red]!;
-          g += data[at + green]!;
-          b += data[at + blue]!;
+          const word = words[y * wordsPerRow + x]!;
+          r += (word >> red) & 255;
+          g += (word >> green) & 255;
+          b += (word >> blue) & 255;
         }
       }
       const other = g > b ? g : b;

@@ -18,63 +18,80 @@ export interface Pixels extends Size {
   format: PixelFormat;
 }
 
-/** One upright camera frame. The platform crops and scales, since it does so far faster. */
+/** One upright camera frame. The platform scales it, since it does so far faster. */
 export interface Frame extends Size {
-  /** `crop`, in whole pixels of the frame, stretched smoothly to exactly `size`. */
-  read(crop: Rect, size: Size): Pixels;
+  /** The whole frame, stretched smoothly to exactly `size`. */
+  read(size: Size): Pixels;
 }
 
-interface PixelLayout {
+/** A word for each pixel, which Hermes reads in half the time that it takes over three bytes. */
+export interface Words extends Size {
+  words: Int32Array;
+  wordsPerRow: number;
+  /** How far to shift a word right to find each colour. Every platform is little-endian. */
   red: number;
   green: number;
   blue: number;
-  pixelBytes: number;
-  rowBytes: number;
 }
 
-export function layoutOf({ format, data, width, height }: Pixels): PixelLayout {
+export function wordsOf({ format, data, width, height }: Pixels): Words {
   'worklet';
   const rowBytes = data.length / height;
   if (!format.includes('R') || !Number.isInteger(rowBytes) || rowBytes < width * format.length) {
     throw new Error(`${data.length} bytes are not ${width}×${height} pixels in ${format}.`);
   }
-  return {
-    red: format.indexOf('R'),
-    green: format.indexOf('G'),
-    blue: format.indexOf('B'),
-    pixelBytes: format.length,
-    rowBytes,
-  };
+  const [red, green, blue] = [
+    format.indexOf('R') * 8,
+    format.indexOf('G') * 8,
+    format.indexOf('B') * 8,
+  ];
+  if (format.length === 4 && data.byteOffset % 4 === 0 && rowBytes % 4 === 0) {
+    const words = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+    return { words, wordsPerRow: rowBytes / 4, width, height, red, green, blue };
+  }
+
+  const words = new Int32Array(width * height);
+  for (let y = 0, to = 0; y < height; y++) {
+    for (let x = 0, at = y * rowBytes; x < width; x++, at += format.length) {
+      words[to++] =
+        data[at]! | (data[at + 1]! << 8) | (data[at + 2]! << 16) | (data[at + 3]! << 24);
+    }
+  }
+  return { words, wordsPerRow: width, width, height, red, green, blue };
 }
 
-/** Reads from a frame, and refuses a wrong size, which a phone's runtime would ignore silently. */
-export function readExactly(frame: Frame, crop: Rect, { width, height }: Size): Pixels {
+/** Scales a frame, and refuses a wrong size, which a phone's runtime would ignore silently. */
+export function readWords(frame: Frame, { width, height }: Size): Words {
   'worklet';
-  const pixels = frame.read(crop, { width, height });
+  const pixels = frame.read({ width, height });
   if (pixels.width !== width || pixels.height !== height) {
     throw new Error(`Asked for ${width}×${height} pixels, got ${pixels.width}×${pixels.height}.`);
   }
-  return pixels;
+  return wordsOf(pixels);
 }
 
-/** The model's input: packed RGB, brightened by `gain` and mirrored if asked. */
-export function packRgb(pixels: Pixels, gain: number, mirrored: boolean): Uint8Array<ArrayBuffer> {
-  'worklet';
-  const { data, width, height } = pixels;
-  const { red, green, blue, pixelBytes, rowBytes } = layoutOf(pixels);
-  const lifted = new Uint8Array(256);
-  for (let value = 0; value < 256; value++) lifted[value] = Math.min(255, value * gain + 0.5);
+const PADDING_GREY = 128;
 
-  const rgb = new Uint8Array(width * height * 3);
-  const step = mirrored ? -pixelBytes : pixelBytes;
-  let to = 0;
+/** The model's input: `picture` in its top left as packed RGB, brightened by `gain`. */
+export function packRgb(
+  picture: Words,
+  input: Size,
+  gain: number,
+  mirrored: boolean,
+): Uint8Array<ArrayBuffer> {
+  'worklet';
+  const { words, wordsPerRow, width, height, red, green, blue } = picture;
+  const rgb = new Uint8ClampedArray(input.width * input.height * 3).fill(PADDING_GREY);
+  const step = mirrored ? -1 : 1;
   for (let y = 0; y < height; y++) {
-    let from = y * rowBytes + (mirrored ? (width - 1) * pixelBytes : 0);
+    let from = y * wordsPerRow + (mirrored ? width - 1 : 0);
+    let to = y * input.width * 3;
     for (const rowEnd = to + width * 3; to < rowEnd; to += 3, from += step) {
-      rgb[to] = lifted[data[from + red]!]!;
-      rgb[to + 1] = lifted[data[from + green]!]!;
-      rgb[to + 2] = lifted[data[from + blue]!]!;
+      const word = words[from]!;
+      rgb[to] = ((word >> red) & 255) * gain;
+      rgb[to + 1] = ((word >> green) & 255) * gain;
+      rgb[to + 2] = ((word >> blue) & 255) * gain;
     }
   }
-  return rgb;
+  return new Uint8Array(rgb.buffer);
 }

@@ -6,6 +6,7 @@ import { listPictures, readPicture } from './pictures';
 
 /** Files carry no times. This pace is slow enough that only a gap between views reads as haste. */
 const MS_PER_LOOK = 1000;
+const LIVE_SWEEP_LOOKS = 30;
 
 export interface PathCount extends Pick<Reading, 'estimate' | 'hint'> {
   /** Pictures that could not be counted, or that were too far from the one before to be placed. */
@@ -15,8 +16,11 @@ export interface PathCount extends Pick<Reading, 'estimate' | 'hint'> {
 /** Counts a picture as a still view, or a folder as one sweep. Throws a PictureError. */
 export async function countPath(path: string, run: RunModelAsync): Promise<PathCount> {
   const files = await listPictures(path);
-  // Half a cycle is enough to see all of a picture at both zooms.
-  const looksEach = files.length === 1 ? LOOKS_PER_CYCLE : LOOKS_PER_CYCLE / 2;
+  // Few pictures are each looked at several times, as a live camera would linger on them.
+  const looksEach = Math.max(
+    1,
+    Math.min(LOOKS_PER_CYCLE, Math.floor(LIVE_SWEEP_LOOKS / files.length)),
+  );
   const doubtful = new Set<string>();
   let sweep = NEW_SWEEP;
   let frameNumber = 0;

@@ -1,3 +1,4 @@
+import type { Margins } from '../fitted';
 import type { StripTotals } from './strip';
 
 export interface Estimate {
@@ -9,16 +10,19 @@ export interface Estimate {
   atLeast: boolean;
 }
 
-const LOW_RATIO = 0.75;
-const HIGH_RATIO = 1.35;
-/** People in one view. Past this they hide each other, and the count falls short. */
-const DENSE_VIEW = 55;
+/** People in one view. Past this they hide each other, and the count tends to fall short. */
+const DENSE_VIEW = 50;
 
-export function estimateOf({ people, fullestView }: StripTotals): Estimate {
+/** The usual size of a count's error, which grows more slowly than the count. */
+export function spreadOf(people: number): number {
+  return Math.pow(people + 1, 0.7);
+}
+
+export function estimateOf({ people, fullestView }: StripTotals, margins: Margins): Estimate {
   return {
     count: Math.round(people),
-    low: Math.round(people * LOW_RATIO),
-    high: Math.ceil(people * HIGH_RATIO),
+    low: Math.max(0, Math.round(people - margins.marginBelow * spreadOf(people))),
+    high: Math.round(people + margins.marginAbove * spreadOf(people)),
     atLeast: fullestView >= DENSE_VIEW,
   };
 }

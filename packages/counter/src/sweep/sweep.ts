@@ -1,3 +1,4 @@
+import { FITTED } from '../fitted';
 import { LOOKS_PER_CYCLE } from '../looks';
 import type { Observation, View } from '../observe';
 import type { LightProblem } from '../overview';
@@ -70,23 +71,6 @@ function hasSettled(totals: number[]): boolean {
   return most - Math.min(...recent) <= Math.max(1, most * SETTLED_SPREAD);
 }
 
-/** The view's own marks, and the earlier ones that lie outside the part it looked at. */
-function marksAfter(earlier: Rect[], { region, marks }: View, step: number): Rect[] {
-  const carried = earlier
-    .map((mark) => ({ ...mark, x: mark.x - step }))
-    .filter((mark) => {
-      const x = mark.x + mark.width / 2;
-      const y = mark.y + mark.height / 2;
-      const lookedAt =
-        x >= region.x &&
-        x <= region.x + region.width &&
-        y >= region.y &&
-        y <= region.y + region.height;
-      return x >= 0 && x <= 1 && !lookedAt;
-    });
-  return [...carried, ...marks];
-}
-
 function addView(sweep: Sweep, view: View, timeMs: number, turn: Turn | undefined): Sweep {
   const { counted } = sweep;
   const frameDegrees = viewDegrees(view.aspect, sweep.turn, sweep.rightmost - sweep.leftmost);
@@ -111,11 +95,11 @@ function addView(sweep: Sweep, view: View, timeMs: number, turn: Turn | undefine
   const tooFast =
     (track.lost && !view.blank) || Math.abs(track.step) > Math.min(MAX_STEP, MAX_SPEED * seconds);
   const reading: Reading = {
-    estimate: estimateOf(sums),
+    estimate: estimateOf(sums, FITTED),
     settled: fullTurn || (!tooFast && hasSettled(totals)),
     coverage: Math.min(1, seenDegrees / 360),
     fullTurn,
-    marks: marksAfter(sweep.reading.marks, view, track.step),
+    marks: view.marks,
     hint: tooFast && !fullTurn ? 'slower' : null,
   };
   const now = { timeMs, degrees: turn?.degrees };

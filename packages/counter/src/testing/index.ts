@@ -1,1 +1,2 @@
-export { FRAME_MS, type PanOptions, simulatePan } from './pan';
+export { dim, DISPLAY_GAMMA } from './dim';
+export { FRAME_MS, type PanOptions, planPan, shoot, simulatePan } from './pan';

@@ -17,11 +17,11 @@ function frameFrom(picture: ImageBitmap): Frame {
   return {
     width: picture.width,
     height: picture.height,
-    read(crop, { width, height }) {
+    read({ width, height }) {
       canvas.width = Math.max(canvas.width, width);
       canvas.height = Math.max(canvas.height, height);
       pen.imageSmoothingQuality = 'high';
-      pen.drawImage(picture, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);
+      pen.drawImage(picture, 0, 0, width, height);
       return { data: pen.getImageData(0, 0, width, height).data, width, height, format: 'RGBA' };
     },
   };

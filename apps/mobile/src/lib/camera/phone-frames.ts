@@ -7,7 +7,7 @@ import type { PhoneModels } from './phone-models';
 
 /**
  * Adds each image that it makes to `images`, for the caller to dispose. None may go sooner: on
- * Android a crop or resize that changes nothing shares its source's bitmap.
+ * Android a resize that changes nothing shares its source's bitmap.
  */
 function uprightFrame(cameraFrame: CameraFrame, images: Image[]): Frame {
   'worklet';
@@ -17,15 +17,13 @@ function uprightFrame(cameraFrame: CameraFrame, images: Image[]): Frame {
   };
   const whole = keep(HybridFrameConverter.convertFrameToImage(cameraFrame));
   const { width, height } = whole;
-  // On iOS a turned frame is only labelled so, and `crop` ignores the label. `resize` obeys it.
-  const upright = cameraFrame.orientation === 'up' ? whole : keep(whole.resize(width, height));
 
   return {
     width,
     height,
-    read: (crop, size) => {
-      const part = keep(upright.crop(crop.x, crop.y, crop.x + crop.width, crop.y + crop.height));
-      const raw = keep(part.resize(size.width, size.height)).toRawPixelData();
+    read: (size) => {
+      // On iOS a turned frame is only labelled so, and `resize` obeys the label.
+      const raw = keep(whole.resize(size.width, size.height)).toRawPixelData();
       if (raw.pixelFormat === 'unknown') throw new Error('The pixel format is unknown.');
       const data = new Uint8Array(raw.buffer);
       return { data, width: raw.width, height: raw.height, format: raw.pixelFormat };
