@@ -6,7 +6,7 @@ import { createMailer, type Mailer } from './mail/mailer';
 import { LocalPushGateway, type PushGateway } from './notifications/push-gateway';
 import { CityLists } from './places/city-lists';
 import { Bus } from './realtime/bus';
-import { CitySearches } from './search/city-searches';
+import { createCitySearches, type CitySearches } from './search/city-searches';
 import { Boards } from './rewards/boards';
 import type { Settings } from './settings';
 import { shippedFiles } from './shipped-files';
@@ -54,7 +54,7 @@ export async function openContext(
     push: replacements.push ?? new LocalPushGateway(log),
     sessions: new Sessions(db, clock, bus),
     cityLists: new CityLists(db, clock, bus),
-    citySearches: new CitySearches(db, bus),
+    citySearches: createCitySearches(db, bus),
     boards: new Boards(db, bus),
     async close() {
       await bus.close();

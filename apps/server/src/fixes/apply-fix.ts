@@ -51,6 +51,7 @@ export async function applyFix(context: Context, work: Work, fix: FixRow): Promi
   const place = await (fix.type === 'new_place'
     ? addPlace(work.db, fix.proposed as ProposedPlace)
     : changePlace(context, work, fix));
-  work.publish({ kind: 'city', event: { type: 'places.changed', city: place.city } });
+  const event = { type: 'places.changed', city: place.city } as const;
+  work.publish({ kind: 'city', event, onlyPlaceId: place.id });
   return place;
 }

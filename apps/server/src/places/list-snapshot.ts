@@ -4,10 +4,11 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { PlaceSummary } from '@crowd/core';
 
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
+const GZIP = { level: 9, memLevel: 9 };
 
 const ENCODERS = {
   br: (body: Buffer) => promisify(brotliCompress)(body, BROTLI),
-  gzip: (body: Buffer) => promisify(gzip)(body),
+  gzip: (body: Buffer) => promisify(gzip)(body, GZIP),
   identity: async (body: Buffer) => body,
 };
 
@@ -16,7 +17,7 @@ export const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
 
 /** A city's list at one moment, serialised once and compressed at most once per encoding. */
 export class ListSnapshot {
-  /** Covers the places but not `asOf`, so it is the same on every server until a place changes. */
+  /** Covers the places but not `asOf`, so it lasts until a place changes. */
   readonly etag: string;
   private readonly body: Buffer;
   private readonly encoded: Partial<Record<Encoding, Promise<Buffer>>> = {};

@@ -45,8 +45,8 @@ export function toPlaceSummary(row: SummaryRow, now: number): PlaceSummary {
   const { name, category, city, area, lat, lng } = row;
   const branch = row.branch ?? undefined;
   const hours = row.hours ?? undefined;
-  // The fields that vary come together, which compresses a city's list better.
-  const summary = { name, lat, lng, ...toPlaceLevel(row), city, area, category, branch, hours };
+  // The fields that seldom vary come together, which compresses a city's list better.
+  const summary = { name, ...toPlaceLevel(row), city, area, category, lat, lng, branch, hours };
   return expireLevel(summary, now);
 }
 

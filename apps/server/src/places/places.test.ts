@@ -97,6 +97,15 @@ describe("a city's list", () => {
     expect(await listed()).toMatchObject({ level: 'filling', version: 1 });
   });
 
+  test("leaves a count that is a day old to the place's own page", async () => {
+    await server.count(place, 20);
+    clock.advance(DAY - 2 * SECOND);
+    expect((await listed()).lastCount).toBe(20);
+    clock.advance(2 * SECOND);
+    expect(await listed()).toMatchObject({ lastCount: null, lastCountAt: null });
+    expect((await page()).place.lastCount).toBe(20);
+  });
+
   test.each([
     ['gzip, deflate, br', 'br'],
     ['gzip', 'gzip'],

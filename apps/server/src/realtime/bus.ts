@@ -8,7 +8,7 @@ const CHANNEL = 'crowd_events';
 
 /** Keep each under 8,000 bytes, the most that NOTIFY carries. */
 export type BusMessage =
-  | { kind: 'city'; event: EventOfType<'place.level' | 'places.changed'> }
+  | { kind: 'city'; event: EventOfType<'place.level' | 'places.changed'>; onlyPlaceId?: string }
   | { kind: 'users'; userIds: string[]; event: ServerEvent }
   | { kind: 'session-ended'; tokenHash: string }
   | { kind: 'standing-changed'; userId: string }

@@ -50,7 +50,8 @@ export type Place = z.infer<typeof placeSchema>;
 export const listPlaces = endpoint({
   method: 'GET',
   path: '/places',
-  summary: "A city's active places, at most 2 s behind; honours If-None-Match",
+  summary:
+    "A city's active places, at most 2 s behind, with last counts under a day old; honours If-None-Match",
   query: z.object({ city: citySchema }),
   reply: z.object({ places: z.array(placeSummarySchema), asOf: timeSchema }),
 });

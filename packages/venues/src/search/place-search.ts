@@ -60,6 +60,8 @@ export class PlaceSearch<Place extends Searchable> {
   private readonly areas = new TermIndex<Area>();
   /** The names that a place with a confirmed pin bears; they are the better known. */
   private readonly confirmedNames = new Set<string>();
+  private readonly byId = new Map<string, Indexed<Place>>();
+  private readonly areaSpellings = new Map<string, string[]>();
 
   /** Pauses now and then, since a large city takes long enough to hold up other requests. */
   static async build<Place extends Searchable>(
@@ -71,11 +73,11 @@ export class PlaceSearch<Place extends Searchable> {
     for (const area of areas) {
       for (const name of [area.name, ...area.otherNames])
         search.areas.addPhrase(wordsOf(name), area);
+      search.areaSpellings.set(area.name, area.otherNames);
     }
-    const spellings = new Map(areas.map(({ name, otherNames }) => [name, otherNames]));
     for (const [count, place] of places.entries()) {
       if (count % PLACES_BETWEEN_PAUSES === 0) await setImmediate();
-      search.add(place, spellings.get(place.area) ?? []);
+      search.add(place);
     }
     return search;
   }
@@ -85,12 +87,20 @@ export class PlaceSearch<Place extends Searchable> {
     return { places: this.findPlaces(words), areas: this.findAreas(words) };
   }
 
-  private add(place: Place, areaSpellings: string[]): void {
+  /** With no `place`, takes it out. */
+  replace(id: string, place: Place | undefined): void {
+    const old = this.byId.get(id);
+    for (const group of old?.groups ?? []) group.places = group.places.filter((one) => one !== old);
+    this.byId.delete(id);
+    if (place) this.add(place);
+  }
+
+  private add(place: Place): void {
     const names = [place.name, ...place.otherNames];
     const squashedNames = names.map(squash);
     const context = [
       place.area,
-      ...areaSpellings,
+      ...(this.areaSpellings.get(place.area) ?? []),
       place.branch ?? '',
       CATEGORY_WORDS[place.category],
     ];
@@ -100,6 +110,7 @@ export class PlaceSearch<Place extends Searchable> {
     ];
     const indexed = { place, groups, squashedName: squashedNames[0] ?? '', squashedNames };
     for (const group of groups) group.places.push(indexed);
+    this.byId.set(place.id, indexed);
     if (place.pinConfirmed) this.confirmedNames.add(indexed.squashedName);
   }
 

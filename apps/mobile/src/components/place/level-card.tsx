@@ -1,4 +1,4 @@
-import { bonusXpAt, describeAge, type PlaceSummary } from '@crowd/core';
+import { bonusXpAt, describeAge } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -76,14 +76,16 @@ function LiveEvidence({ view }: { view: PlaceNow }): ReactElement {
   );
 }
 
-function PastEvidence({ place }: { place: PlaceSummary }): ReactElement {
+function PastEvidence({ place }: Pick<PlaceNow, 'place'>): ReactElement {
   const now = useNow();
   const lastCountAt = place.lastCountAt === null ? null : Date.parse(place.lastCountAt);
   const bonus = bonusXpAt(lastCountAt, now);
+  // The city's list, which stands in until the page loads, leaves out older counts.
+  const isFromList = place.capacityEstimate === undefined;
   return (
     <>
       {lastCountAt === null ? (
-        <AppText size="lead">Be the first to count</AppText>
+        <AppText size="lead">{isFromList ? 'No recent count' : 'Be the first to count'}</AppText>
       ) : (
         <AppText tone="muted">{`Not live. The last count was ${place.lastCount}, ${describeAge(lastCountAt, now)}.`}</AppText>
       )}
