@@ -1,7 +1,7 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { MODEL_NAMES, MODELS } from '@crowd/counter';
+import { MODELS } from '@crowd/counter';
 import { buildModels, CHECKOUT_FOLDERS } from '@crowd/counter/model-build';
 import { build } from 'esbuild';
 
@@ -17,13 +17,15 @@ export async function buildWebCounter(app: string, folder: string): Promise<void
     minify: true,
   });
 
-  await buildModels(CHECKOUT_FOLDERS.models, process.env.MODEL_FILE);
-  for (const { file } of MODEL_NAMES.map((name) => MODELS[name])) {
-    copyFileSync(join(CHECKOUT_FOLDERS.models, file), join(folder, file));
-  }
-  for (const file of RUNTIMES.flatMap((runtime) => [`${runtime}.js`, `${runtime}.wasm`])) {
-    const bytes = readFileSync(join(CHECKOUT_FOLDERS.wasm, file));
-    writeFileSync(join(folder, file), bytes);
-    writeFileSync(join(folder, `${file}.gz`), gzipSync(bytes));
+  const { models, wasm } = CHECKOUT_FOLDERS;
+  await buildModels(models, process.env.MODEL_FILE);
+  const files = [
+    ...Object.values(MODELS).map(({ file }) => join(models, file)),
+    ...RUNTIMES.flatMap((name) => [join(wasm, `${name}.js`), join(wasm, `${name}.wasm`)]),
+  ];
+  for (const file of files) {
+    const bytes = readFileSync(file);
+    writeFileSync(join(folder, basename(file)), bytes);
+    writeFileSync(join(folder, `${basename(file)}.gz`), gzipSync(bytes));
   }
 }

@@ -1,8 +1,6 @@
-import type { WorkerReply } from './counter-worker';
 import { MIN_FRAME_GAP, type CameraFailure, type FeedEvent } from './feed';
+import { leaseCounter } from './web-counter';
 import { openPreview } from './web-preview';
-
-const WORKER_URL = `${process.env.EXPO_BASE_URL ?? ''}/counter/worker.js`;
 
 export interface PictureShape {
   aspect: number;
@@ -15,16 +13,6 @@ interface Listeners {
   onShape: (shape: PictureShape) => void;
 }
 
-function nextReply(worker: Worker): Promise<WorkerReply> {
-  return new Promise((resolve) => {
-    worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => resolve(data);
-    worker.onerror = (event) => {
-      event.preventDefault();
-      resolve({ type: 'model_failed', cause: event.message ?? `${WORKER_URL} did not load.` });
-    };
-  });
-}
-
 function nextVideoFrame(video: HTMLVideoElement): Promise<unknown> {
   return new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 }
@@ -32,8 +20,7 @@ function nextVideoFrame(video: HTMLVideoElement): Promise<unknown> {
 /** Shows the camera in `container` and counts its frames in a worker. Returns the way to stop. */
 export function startWebFeed(container: HTMLElement, { report, onShape }: Listeners): () => void {
   let running = true;
-  const worker = new Worker(WORKER_URL);
-  const loading = nextReply(worker);
+  const counter = leaseCounter();
   const preview = openPreview(container);
 
   const emit = (event: FeedEvent): void => void (running && report(event));
@@ -55,16 +42,16 @@ export function startWebFeed(container: HTMLElement, { report, onShape }: Listen
   async function count(video: HTMLVideoElement): Promise<void> {
     emit({ type: 'permitted' });
     void watchPicture(video);
-    let reply = await loading;
-    if (reply.type === 'loaded') emit(reply);
+    let reply = await counter.ready;
+    if (!('cause' in reply)) emit({ type: 'loaded' });
 
     while (running && !('cause' in reply)) {
       const rest = new Promise((resolve) => setTimeout(resolve, MIN_FRAME_GAP));
       await nextVideoFrame(video);
       const timeMs = Date.now();
       const picture = await createImageBitmap(video);
-      worker.postMessage(picture, [picture]);
-      reply = await nextReply(worker);
+      if (!running) return picture.close();
+      reply = await counter.observe(picture);
       if (reply.type === 'observed')
         emit({ type: 'frame', observation: reply.observation, timeMs });
       await rest;
@@ -78,7 +65,7 @@ export function startWebFeed(container: HTMLElement, { report, onShape }: Listen
 
   return () => {
     running = false;
-    worker.terminate();
+    counter.release();
     preview.close();
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { advance, COUNT_LIFETIME, NEW_FLOW, reviewOf, usesCamera } from './flow';
 import { about, frame, OPENING, settledOn } from './testing/readings';
 import { needsSecondLook, parseCount } from './typed-count';
