@@ -26,8 +26,9 @@ const ONLY_ITS_KIND =
 /** "Cvsv", but not initials such as "NJAC". */
 const KEYBOARD_NOISE = /^[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{3,}$/;
 
-// Not the joiners, which Indian scripts spell with.
-const INVISIBLE = /(?![\u200c\u200d])[\p{Cf}\p{Cs}\p{Co}]|\p{Extended_Pictographic}|\ufe0f/gu;
+// A joiner stays after a letter, since Indian scripts spell with it.
+const INVISIBLE =
+  /(?!(?<=[\p{L}\p{M}])[\u200c\u200d])[\p{Cf}\p{Cs}\p{Co}]|\p{Extended_Pictographic}|\ufe0f/gu;
 const LATIN = /\p{Script=Latin}/u;
 /** Scripts that a name on a sign in these cities is not written in. */
 const FOREIGN_WORD =

@@ -24,6 +24,7 @@ test.each([
   ['Kettle кафе', 'Kettle'],
   ['केतली कैफे', 'केतली कैफे'],
   ['1987', '1987'],
+  ['Kettle 👩‍🍳', 'Kettle'],
 ])('"%s" is shown as "%s"', (raw, name) => expect(clean(raw).name).toBe(name));
 
 test('an English name leads, and an Indian one stays searchable', () => {

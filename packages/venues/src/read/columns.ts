@@ -1,7 +1,7 @@
 import { openSourceOf } from '../record';
 import { squash } from '../text';
 import { osmIdOf } from './ids';
-import { dateOf } from './json-values';
+
 import type { SourceRow } from './row';
 
 /** What people call each column, the plainest first. */
@@ -14,7 +14,6 @@ const HEADINGS = {
   hours: 'openinghours hours timings',
   branch: 'branch',
   floor: 'floor',
-  date: 'date',
 };
 export type Column = keyof typeof HEADINGS;
 export type Columns = Partial<Record<Column, number>>;
@@ -46,6 +45,5 @@ export function readCells(
     hours: cell('hours'),
     branch: cell('branch'),
     floor: cell('floor'),
-    date: dateOf(cell('date')),
   };
 }

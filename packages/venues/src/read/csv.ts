@@ -8,7 +8,6 @@ const REQUIRED: Column[] = ['name', 'category', 'latitude', 'longitude'];
 /** Room for a title, notes and empty rows above the header. */
 const HEADER_WITHIN_ROWS = 20;
 const HEADER_WITHIN_CHARACTERS = 20_000;
-const DEGREES = /^['+]?(-?\d{1,3}(?:[.,]\d+)?(?:E\+?0?\d)?) ?°? ?[NE]?$/i;
 
 const LENIENT: Options = {
   relax_column_count: true,
@@ -94,13 +93,9 @@ function readRow(cells: string[], where: string, { columns, width }: Header): So
   const cell = (column: Column): string | undefined =>
     cells[columns[column] ?? -1]?.trim() || undefined;
   const [lat, lng] = [cell('latitude'), cell('longitude')];
-  const position = positionOf(degreesOf(lat), degreesOf(lng));
+  const position = positionOf(lat, lng);
   const row = { ...readCells(cell), where, position };
   if (position) return row;
   const detail = `latitude "${lat ?? ''}", longitude "${lng ?? ''}"; use degrees such as 12.9716`;
   return { ...row, problem: { reason: 'no_position', detail } };
-}
-
-function degreesOf(text = ''): number {
-  return Number(DEGREES.exec(text)?.[1]?.replace(',', '.'));
 }

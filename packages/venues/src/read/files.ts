@@ -105,7 +105,8 @@ function parseJson(text: string, subject: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new RefusedFile(`${subject} is cut short or is not JSON (${(error as Error).message})`);
+    const cause = (error as Error).message.replace(/[\s\p{Cc}]+/gu, ' ');
+    throw new RefusedFile(`${subject} is cut short or is not JSON (${cause})`);
   }
 }
 

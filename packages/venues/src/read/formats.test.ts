@@ -147,6 +147,11 @@ describe('Overture', () => {
   );
 });
 
+test('coordinates written as text are read', async () => {
+  const asText = feature({ amenity: 'pub', name: 'Otter' }, { lat: '12.97161', lng: '77.64115' });
+  expect(await recordsOf(asText)).toMatchObject([{ lat: 12.97161, lng: 77.64115 }]);
+});
+
 test('plain GeoJSON is read like a table', async () => {
   expect(await recordsOf(feature({ Name: 'Otter', Category: 'Night club' }))).toMatchObject([
     { name: 'Otter', category: 'party', pin: 'list' },

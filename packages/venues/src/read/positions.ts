@@ -11,9 +11,18 @@ const NESTING = new Map<unknown, number>([
   ['MultiPolygon', 3],
 ]);
 
-export function positionOf(lat: unknown, lng: unknown): LatLng | null {
-  if (typeof lat !== 'number' || typeof lng !== 'number') return null;
+/** As a spreadsheet or a person writes them: "12.97", "12,97", "12.97° N". */
+const DEGREES = /^['+]?(-?\d{1,3}(?:[.,]\d+)?(?:E\+?0?\d)?) ?°? ?[NE]?$/i;
+
+/** Allows a latitude up to 180, so that a swapped pair can be named as such. */
+export function positionOf(latitude: unknown, longitude: unknown): LatLng | null {
+  const [lat, lng] = [degreesOf(latitude), degreesOf(longitude)];
   return Math.abs(lat) <= 180 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+}
+
+function degreesOf(value: unknown): number {
+  if (typeof value !== 'string') return typeof value === 'number' ? value : NaN;
+  return Number(DEGREES.exec(value.normalize('NFKC'))?.[1]?.replace(',', '.'));
 }
 
 /** The middle of the bounding box, which is what Overpass calls a centre. */

@@ -7,7 +7,7 @@ export const SKIP_REASONS = {
   swapped: 'latitude and longitude are swapped',
   outside: 'outside the five cities',
   no_name: 'no name',
-  empty_name: 'the name names nothing',
+  empty_name: 'the name names nothing, or is only in a foreign script',
   closed: 'closed, or unlikely to exist',
   other_kind: 'not a gym, café, pub or party venue',
   not_a_venue: 'the name shows that it is not a venue',
