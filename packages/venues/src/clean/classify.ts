@@ -39,7 +39,8 @@ export function classify(
   const isTrusted = kind.trust === 'firm' || (kind.trust === 'loose' && row.source !== 'overture');
   const shown = categoryShown(kind, folded);
   if (!isTrusted || !kind.category) {
-    return shown ?? { reason: kind.category ? 'unsupported' : 'other_kind', detail };
+    if (shown && !isEatery(kind, shown, folded)) return shown;
+    return { reason: kind.category ? 'unsupported' : 'other_kind', detail };
   }
   // Whoever wrote a list chose its categories. A mapper's "cafe" is often just the nearest tag.
   if (row.source === 'list') return kind.category;
@@ -50,12 +51,13 @@ export function classify(
 }
 
 function categoryShown(kind: Kind, folded: string): Category | undefined {
-  const shown = NEIGHBOURS[kind.category ?? 'eatery'].find((category) =>
-    SHOWS[category].test(folded),
-  );
-  if (kind.category) return shown;
-  const isEatery = shown === 'cafe' ? EATERY.test(folded) : /\b(family|veg)\b/.test(folded);
-  return isEatery ? undefined : shown;
+  return NEIGHBOURS[kind.category ?? 'eatery'].find((category) => SHOWS[category].test(folded));
+}
+
+/** A "cafe" may serve meals to a queue, and a family restaurant's bar may be one shelf. */
+function isEatery(kind: Kind, shown: Category, folded: string): boolean {
+  if (shown === 'cafe') return EATERY.test(folded);
+  return kind.category === null && /\b(family|veg)\b/.test(folded);
 }
 
 function otherTrade(category: Category, folded: string, cuisine = ''): string | undefined {

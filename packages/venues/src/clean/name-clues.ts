@@ -33,7 +33,7 @@ export const NEVER_A_VENUE = anyPhrase(`
   (pvt|private) (ltd|limited), ltd, llp, enterprises?, traders?, distributors?, suppliers?,
   bar (council|association), (lions?|rotary|police|fans?|officers|cricket) club, gymkhana,
   (airport|visa|media|vip|business|departure|arrival|executive|platinum|premium|t[12]|travel|club) lounge$,
-  (beauty|hair|spa|nail|dental|skin|makeup) lounge, near me, ^best (cafe|bar|pub|restaurant)s? in,
+  (beauty|hair|spa|nail|dental|skin|makeup|mobile) lounge, lounge .*airport, near me, ^best (cafe|bar|pub|restaurant)s? in,
   (gb|g b) road$, (open|outdoor|open air) gym, calisthenics park`);
 
 /** Trades that get filed as cafés or bars. They pass if the name also shows a venue. */
@@ -50,10 +50,11 @@ export const OTHER_TRADE = anyPhrase(`
   college, university, institute, sports cent(re|er), zumba,
   dance, surf, academy, swimming, badminton, physio\\w*, club ?house, apartments?, residency, resort`);
 
-/** A "cafe" of this sort serves meals to a queue; nobody goes to sit there. */
+/** Words that make a "cafe" a place for a quick meal. */
 export const EATERY =
   anyPhrase(`udupi, udipi, south indian, brahmins?, dhaba, darshini, bhavan, biryani,
-  hotel, restaurants?, veg, fast food, meals, sri, shri, shree, sree, malabars?, kerala, madras, chennai`);
+  hotel, restaurants?, veg, fast food, meals, sri, shri, shree, sree, malabars?, kerala, madras, chennai, konkani,
+  lunch home, pizzeria, [vw]ada ?pav, idli, dosa, tandoor, mughlai, shawarma, chinese`);
 
 /** Only a licensed bar calls itself this, however it was tagged. */
 export const LICENSED = anyPhrase('restr?o ?bar, bar (and )?rest\\w+, restaurant (and )?bar');

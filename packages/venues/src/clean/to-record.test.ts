@@ -88,6 +88,7 @@ test.each([
   ['GB Road', 'nightclub', 'osm', 'not_a_venue'],
   ['Heron Dance Academy', 'dance_club', 'overture', 'not_a_venue'],
   ['Heron Furniture', 'bar', 'overture', 'unsupported'],
+  ['Heron Cafe and Lunch Home', 'cafe', 'overture', 'unsupported'],
   ['Heron Music', 'music_venue', 'overture', 'unsupported'],
   ['Heron Swimming Pool', 'sports_centre', 'osm', 'unsupported'],
   ['Heron Palace', 'events_venue', 'osm', 'other_kind'],

@@ -57,6 +57,14 @@ test("OpenStreetMap's pin wins over one 1.2 km off, whichever comes first", asyn
   expect(await afterImports([stray], [good])).toMatchObject([{ ...expected[0], id: alone.id }]);
 });
 
+test('Overture listing one venue twice, once by its handle, makes one place', async () => {
+  const twice = [
+    overtureFeature('0a', 'Bangalore Kettle Cafe'),
+    overtureFeature('0b', 'bangalorekettlecafe', spot(900)),
+  ];
+  expect(await afterImports(twice)).toHaveLength(1);
+});
+
 test("a chain's branch in a weaker source joins only the branch beside it", async () => {
   const places = await afterImports([
     osmFeature(1, 'Starbucks'),

@@ -20,7 +20,7 @@ interface Entry<Venue> {
 /** Finds the venue that a record describes, by name and position together. */
 export class VenueFinder<Venue extends { records: VenueRecord[] }> {
   private readonly byCell = new Map<string, Entry<Venue>[]>();
-  private readonly byCore = new Map<string, Entry<Venue>[]>();
+  private readonly byName = new Map<string, Entry<Venue>[]>();
   private readonly timesOffered = new Map<string, number>();
   private readonly signatures = new Map<string, Signature>();
 
@@ -29,7 +29,7 @@ export class VenueFinder<Venue extends { records: VenueRecord[] }> {
       const entry = { venue, sighting, signature };
       for (const initial of initialsOf(signature))
         append(this.byCell, cellOf(sighting) + initial, entry);
-      if (!signature.isChain) append(this.byCore, sighting.city + signature.core, entry);
+      for (const key of keysOf(sighting, signature)) append(this.byName, key, entry);
     }
   }
 
@@ -53,16 +53,18 @@ export class VenueFinder<Venue extends { records: VenueRecord[] }> {
   /** The only namesake around, if a weak pin could have strayed so far. */
   findStray(record: VenueRecord, isOpen: (venue: Venue) => boolean): Venue | undefined {
     const signature = this.signatureOf(record, record.name);
-    const key = record.city + signature.core;
-    const namesakes = (this.byCore.get(key) ?? []).filter(
-      ({ sighting, signature: { whole } }) =>
-        areComparable(record, sighting) &&
-        (sighting.category === record.category || whole === signature.whole) &&
-        distanceMetres(record, sighting) <= STRAY_METRES,
-    );
+    const namesakes = keysOf(record, signature)
+      .flatMap((key) => this.byName.get(key) ?? [])
+      .filter(
+        ({ sighting, signature: { whole } }) =>
+          areComparable(record, sighting) &&
+          (sighting.category === record.category || whole === signature.whole) &&
+          distanceMetres(record, sighting) <= STRAY_METRES,
+      );
     const venue = namesakes[0]?.venue;
     if (!venue || namesakes.some((namesake) => namesake.venue !== venue)) return undefined;
-    const isRare = (this.timesOffered.get(key) ?? 0) <= MAX_TIMES_FOR_A_RARE_NAME;
+    const isRare =
+      (this.timesOffered.get(record.city + signature.core) ?? 0) <= MAX_TIMES_FOR_A_RARE_NAME;
     return isOpen(venue) && mayHaveStrayed(record, venue.records, isRare) ? venue : undefined;
   }
 
@@ -97,6 +99,11 @@ export class VenueFinder<Venue extends { records: VenueRecord[] }> {
     if (!signature) this.signatures.set(city + name, (signature = signatureOf(city, name)));
     return signature;
   }
+}
+
+/** A chain has namesakes everywhere, so its name alone finds nothing. */
+function keysOf({ city }: Sighting, { isChain, core, whole }: Signature): string[] {
+  return isChain ? [] : [city + core, city + whole];
 }
 
 function cellOf({ lat, lng }: LatLng, north = 0, east = 0): string {
