@@ -61,9 +61,7 @@ test('strangers become friends by handle, and one plans with the other in two ta
   });
 
   await passTime(11 * HOUR);
-  await expect(b.getByRole('switch', { name: 'Free tonight' })).not.toBeChecked({
-    timeout: 10_000,
-  });
+  await expect(b.getByRole('switch', { name: 'Free tonight' })).not.toBeChecked();
 });
 
 test('a request is declined, a friend dropped, and a person reported and blocked', async ({

@@ -105,7 +105,7 @@ test('acceptance 9: two people come within 75 m, both show as arrived, and both 
 
   await passTime(15 * MINUTE);
   await walkTo(a, offsetByMetres(cafe, 70));
-  await expect(b.getByText('Owner · Arrived').first()).toBeVisible({ timeout: 15_000 });
+  await expect(b.getByText('Owner · Arrived').first()).toBeVisible();
   await walkTo(b, offsetByMetres(cafe, 80));
   await button(b, 'I’m here').click();
   await expect(b.getByRole('alert')).toContainText('Get within 75 m');

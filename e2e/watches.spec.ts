@@ -48,6 +48,6 @@ test('acceptance 7: a watched place turns packed and says so once, and a second 
     await passTime(2 * HOUR);
     await server.count(cafe, 3);
     await page.routeWebSocket(/events/, (socket) => void socket.connectToServer());
-    await expect(page.getByRole('alert')).toContainText('is quiet', { timeout: 20_000 });
+    await expect(page.getByRole('alert')).toContainText('is quiet');
   });
 });

@@ -41,3 +41,4 @@ export * from './contract/fixes';
 export * from './contract/moderation';
 export * from './contract/rewards';
 export * from './rules/free';
+export * from './words';

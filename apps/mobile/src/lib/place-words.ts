@@ -1,7 +1,6 @@
-import { describeAge, expireLevel, isOpenAt, type PlaceSummary } from '@crowd/core';
+import { describeAge, describePeople, expireLevel, isOpenAt, type PlaceSummary } from '@crowd/core';
 import { CATEGORY_LOOKS } from '@/constants/categories';
 import { LEVEL_LOOKS } from '@/constants/levels';
-import { describePeople } from './people';
 
 /** "Indiranagar", or "100 Feet Road, Indiranagar" for a branch. */
 export function describeWhere({ branch, area }: PlaceSummary): string {

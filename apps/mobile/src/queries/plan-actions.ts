@@ -16,6 +16,7 @@ import { isRefusal } from '@/api/errors';
 import { showToast } from '@/components/ui/toast';
 import { cacheKeys } from '@/constants/cache-keys';
 import { allowAlerts } from '@/lib/alerts';
+import { tickClock } from '@/stores/clock';
 import { useAction, type Action } from './action';
 import { cache } from './cache';
 
@@ -56,6 +57,8 @@ export function useMakePlan(onMade: () => void): Action<Draft, PlanReply> {
       if (!plan || opened.current === plan.id) return;
       opened.current = plan.id;
       onMade();
+      // Its arrival window may open this very moment, ahead of the clock's next tick.
+      tickClock();
       router.push(`/plan/${plan.id}`);
       showToast('Plan made', { label: 'Undo', onPress: () => undo.mutate(plan.id) });
     },

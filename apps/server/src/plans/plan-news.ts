@@ -1,4 +1,11 @@
-import { formatIst, isPlanCurrent, memberOf, type Person, type Plan } from '@crowd/core';
+import {
+  describeVenues,
+  formatIst,
+  isPlanCurrent,
+  memberOf,
+  type Person,
+  type Plan,
+} from '@crowd/core';
 import type { Notice } from '../notifications/notify';
 
 /** One person's view of a plan on either side of a change. */
@@ -8,14 +15,8 @@ export interface Sighting {
   after: Plan | null;
 }
 
-function describeStart({ startAt }: Plan): string {
-  return formatIst(Date.parse(startAt), 'EEE d MMM, HH:mm');
-}
-
 function describePlan(plan: Plan): string {
-  const [first, ...others] = plan.places;
-  const more = others.length > 0 ? ` and ${others.length} more` : '';
-  return `${first?.name}${more}, ${describeStart(plan)}.`;
+  return `${describeVenues(plan)}, ${formatIst(Date.parse(plan.startAt), 'EEE d MMM, HH:mm')}.`;
 }
 
 /** Edits name nobody: they must reach even someone who has blocked the editor. */

@@ -41,6 +41,8 @@ export async function withdrawPlace(
     .execute();
   const planIds = open.map(({ id }) => id);
   for (const plan of await lockPlans(db, planIds)) {
+    // It may have changed while we waited for its lock.
+    if (plan.cancelled || !plan.placeIds.includes(place.id)) continue;
     const placeIds = plan.placeIds.filter((id) => id !== place.id);
     const edited = withEdit(plan, { placeIds }, null, now);
     const { sightings } = await saveAndSignal(work, plan, edited, now);

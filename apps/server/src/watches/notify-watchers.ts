@@ -1,4 +1,4 @@
-import { formatIst, isWatchedChange, watchNotifies, type Level } from '@crowd/core';
+import { describePeople, formatIst, isWatchedChange, watchNotifies, type Level } from '@crowd/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Work } from '../db/transact';
@@ -32,12 +32,11 @@ export async function notifyWatchers(
   work.writeLast(sql`
     update watches set last_notified_level = ${level}, last_notified_at = ${new Date(now)}
     where place_id = ${placeId} and user_id = any(${userIds})`);
-  const people = Math.round(place.medianCount ?? 0);
   await notify(context, work, userIds, {
     kind: 'watch',
     title: `${name} is ${level}`,
     // With the time, since a closed app shows it late.
-    body: `${people} ${people === 1 ? 'person' : 'people'} counted at ${formatIst(now, 'HH:mm')}.`,
+    body: `${describePeople(place.medianCount ?? 0)} counted at ${formatIst(now, 'HH:mm')}.`,
     placeId,
   });
 }

@@ -1,13 +1,11 @@
 import { isFree, type Person } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyView } from '@/components/ui/empty-view';
 import { Note } from '@/components/ui/note';
 import { RoundButton } from '@/components/ui/round-button';
 import { TitledBlock } from '@/components/ui/titled-block';
 import type { Circle } from '@/queries/friends';
 import { useNow } from '@/stores/clock';
-import { useUser } from '@/stores/session';
 import { FriendshipControls } from './friendship-controls';
 import { PersonRow } from './person-row';
 
@@ -65,17 +63,7 @@ export function FriendRequests({ circle, onOpen }: Props): ReactElement | null {
 
 export function OtherFriends({ circle, onOpen }: Props): ReactElement | null {
   const now = useNow();
-  const { handle } = useUser();
   const others = circle.friends.filter((friend) => !isFree(friend, now));
-  if (circle.friends.length === 0) {
-    return (
-      <EmptyView
-        icon="people-outline"
-        title="Add friends by handle"
-        message={`Search above, or tell them yours: @${handle}`}
-      />
-    );
-  }
   if (others.length === 0) return null;
   return (
     <TitledBlock title={others.length < circle.friends.length ? 'Other friends' : 'Friends'}>

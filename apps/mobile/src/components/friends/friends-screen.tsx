@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InboxButton } from '@/components/inbox/inbox-button';
 import { YourPlans } from '@/components/plan/your-plans';
+import { EmptyView } from '@/components/ui/empty-view';
 import { QueryView } from '@/components/ui/query-view';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TabPage } from '@/components/ui/tab-page';
@@ -31,7 +32,7 @@ function FreeTonightSwitch(): ReactElement {
     <SwitchRow
       icon="moon-outline"
       title="Free tonight"
-      detail="Only friends see it, until 06:00"
+      detail="Friends see it until 06:00"
       value={isPending ? Boolean(variables.freeTonight) : isFree(user, now)}
       disabled={isPending}
       onChange={(freeTonight) => mutate({ freeTonight })}
@@ -41,6 +42,7 @@ function FreeTonightSwitch(): ReactElement {
 
 export function FriendsScreen(): ReactElement {
   const query = useFriends();
+  const { handle } = useUser();
   const now = useNow();
   const [typed, setTyped] = useState('');
   const [opened, setOpened] = useState<Person | null>(null);
@@ -93,6 +95,12 @@ export function FriendsScreen(): ReactElement {
                 onOpen={setOpened}
               />
               <FriendRequests circle={circle} onOpen={setOpened} />
+              {circle.friends.length === 0 && (
+                <EmptyView
+                  title="Add friends by handle"
+                  message={`Search above, or tell them yours: @${handle}`}
+                />
+              )}
               <YourPlans />
               <OtherFriends circle={circle} onOpen={setOpened} />
             </>

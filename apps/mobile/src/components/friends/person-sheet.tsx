@@ -22,6 +22,8 @@ interface Props {
 
 type Step = 'menu' | 'unfriend' | 'block' | 'report';
 
+const VERBS = { unfriend: 'Unfriend', block: 'Block', report: 'Report' };
+
 function Menu({ person, onStep }: { person: Person; onStep: (step: Step) => void }): ReactElement {
   const circle = useFriends().data;
   const standing = circle && standingOf(circle, person.id);
@@ -63,7 +65,11 @@ function OpenSheet({ person, onClose, children }: Props & { person: Person }): R
   });
 
   return (
-    <Sheet open title={person.displayName} onClose={onClose}>
+    <Sheet
+      open
+      title={step === 'menu' ? person.displayName : `${VERBS[step]} ${person.displayName}?`}
+      onClose={onClose}
+    >
       <View style={layout.row}>
         <PixelAvatar avatar={person.avatar} size={64} />
         <AppText tone="muted" style={layout.shrink}>{`@${person.handle}`}</AppText>

@@ -9,6 +9,9 @@ import { serverNow } from '@/stores/clock';
 import { usePosition } from '@/stores/position';
 import { useViewing } from '@/stores/viewing';
 
+/** In letters. Past it the button is set smaller, or it would cover the friends behind it. */
+const LONG_NAME = 20;
+
 interface Props {
   inviteeIds: string[];
   /** New for each choice of friends, so a double tap or a retry makes one plan. */
@@ -22,6 +25,7 @@ function PlanAt({ place, inviteeIds, choiceKey, onMade }: Props & { place: Venue
   const make = useMakePlan(onMade);
   return (
     <PillButton
+      compact={place.name.length > LONG_NAME}
       label={`Plan at ${place.name}`}
       busy={make.isPending}
       onPress={() =>

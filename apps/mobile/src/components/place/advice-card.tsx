@@ -1,11 +1,10 @@
-import { describeAdvice, formatIst, isOpenAt } from '@crowd/core';
+import { describeAdvice, describePeople, formatIst, isOpenAt } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
 import { colour, corner, layout, space } from '@/constants/theme';
-import { describePeople } from '@/lib/people';
 import type { PlaceNow } from '@/lib/place-now';
 import { useNow } from '@/stores/clock';
 

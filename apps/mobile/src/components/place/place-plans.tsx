@@ -40,7 +40,7 @@ export function CrewsHere({ place }: Props): ReactNode {
         />
       }
     >
-      <AppText tone="muted">{describeStart(plan, now)}</AppText>
+      <AppText tone="muted">{describeStart(Date.parse(plan.startAt), now)}</AppText>
       <CrewList plan={plan} />
       <ArriveButton compact plan={plan} />
     </TitledBlock>

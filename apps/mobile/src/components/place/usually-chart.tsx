@@ -1,5 +1,6 @@
 import {
   DAY,
+  describePeople,
   formatIst,
   HOUR,
   outingDayStart,
@@ -12,7 +13,6 @@ import { AppText } from '@/components/ui/app-text';
 import { TitledBlock } from '@/components/ui/titled-block';
 import { FADED_OPACITY, LEVEL_LOOKS } from '@/constants/levels';
 import { space } from '@/constants/theme';
-import { describePeople } from '@/lib/people';
 import type { DatedPlacePage, PlaceNow } from '@/lib/place-now';
 import { useNow } from '@/stores/clock';
 import { clockHour, UsuallyBars } from './usually-bars';

@@ -42,7 +42,7 @@ function OpenPlan(props: { plan: Plan; onRefresh: () => Promise<unknown> }): Rea
     >
       <View style={styles.heading}>
         <AppText role="heading" size="hero">
-          {describeStart(plan, now)}
+          {describeStart(Date.parse(plan.startAt), now)}
         </AppText>
         {!isCurrent && (
           <AppText size="lead" tone="danger">

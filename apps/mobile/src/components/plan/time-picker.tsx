@@ -1,10 +1,10 @@
-import { DAY, formatIst, HOUR, isPossibleStart, istStartOf, MINUTE } from '@crowd/core';
+import { DAY, HOUR, isPossibleStart, istStartOf, MINUTE } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/round-button';
 import { layout, space } from '@/constants/theme';
-import { describeDay } from '@/lib/plan-words';
+import { describeStart } from '@/lib/plan-words';
 import { useNow } from '@/stores/clock';
 
 const QUARTER = 15 * MINUTE;
@@ -32,7 +32,7 @@ export function TimePicker({ value, onChange }: Props): ReactElement {
     onPress: () => onChange(at),
   });
   const rows = [
-    { unit: 'A day', shown: describeDay(value, now), back: value - DAY, on: value + DAY },
+    { unit: 'A day', shown: '1 day', back: value - DAY, on: value + DAY },
     { unit: 'An hour', shown: '1 hour', back: value - HOUR, on: value + HOUR },
     {
       unit: '15 minutes',
@@ -43,8 +43,8 @@ export function TimePicker({ value, onChange }: Props): ReactElement {
   ];
   return (
     <View style={styles.picker}>
-      <AppText aria-live="polite" size="hero" centred>
-        {formatIst(value, 'HH:mm')}
+      <AppText aria-live="polite" size="heading" centred>
+        {describeStart(value, now)}
       </AppText>
       {rows.map(({ unit, shown, back, on }) => (
         <View key={unit} style={layout.row}>

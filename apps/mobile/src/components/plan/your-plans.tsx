@@ -1,4 +1,4 @@
-import { isInPlan, memberOf, type Plan } from '@crowd/core';
+import { describePeople, describeVenues, isInPlan, memberOf, type Plan } from '@crowd/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,8 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Note } from '@/components/ui/note';
 import { QueryView } from '@/components/ui/query-view';
 import { TitledBlock } from '@/components/ui/titled-block';
-import { describePeople } from '@/lib/people';
-import { describeStart, describeVenues } from '@/lib/plan-words';
+import { describeStart } from '@/lib/plan-words';
 import { usePlans } from '@/queries/plans';
 import { useNow } from '@/stores/clock';
 import { useUser } from '@/stores/session';
@@ -21,7 +20,7 @@ function PlanRow({ plan }: { plan: Plan }): ReactElement {
     <ListRow
       icon={isInvited ? 'mail-unread-outline' : 'calendar-outline'}
       title={describeVenues(plan)}
-      detail={`${describeStart(plan, now)} · ${state}`}
+      detail={`${describeStart(Date.parse(plan.startAt), now)} · ${state}`}
       onPress={() => router.push(`/plan/${plan.id}`)}
     />
   );

@@ -1,10 +1,10 @@
+import { describePeople } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { PillButton } from '@/components/ui/pill-button';
 import { PixelCrowd } from '@/components/ui/pixel-crowd';
 import { colour, layout, space } from '@/constants/theme';
-import { describePeople } from '@/lib/people';
 import type { Review } from '@/lib/scan/flow';
 import { parseCount } from '@/lib/scan/typed-count';
 import { STOP_WORDS } from './scan-words';

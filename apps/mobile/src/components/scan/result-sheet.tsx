@@ -1,4 +1,4 @@
-import { BONUS_AFTER, HOUR, SCAN_XP, type ScanResult } from '@crowd/core';
+import { BONUS_AFTER, describePeople, HOUR, SCAN_XP, type ScanResult } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -9,7 +9,6 @@ import { PillButton } from '@/components/ui/pill-button';
 import { Sheet } from '@/components/ui/sheet';
 import { BADGE_ICONS } from '@/constants/badges';
 import { layout, space } from '@/constants/theme';
-import { describePeople } from '@/lib/people';
 
 function Reward({ scan, xpGained, badges, place }: ScanResult): ReactElement {
   const bonus = xpGained - SCAN_XP;
