@@ -37,13 +37,12 @@ const BAR_SCALE_LIMIT = 1.3;
 
 function Picture({ flow, dispatch }: FlowProps): ReactElement {
   const counting = flow.phase === 'counting' ? flow : null;
-  const { marks = [], coverage = 0 } = counting?.sweep.reading ?? {};
   return (
     <>
       <LiveCamera report={dispatch}>
-        {!counting?.tilted && <PersonMarks marks={marks} />}
+        {counting && <PersonMarks marks={counting.marks} />}
       </LiveCamera>
-      <SweepGuide {...guidanceFor(flow)} coverage={coverage} />
+      <SweepGuide {...guidanceFor(flow)} coverage={counting?.sweep.reading.coverage ?? 0} />
     </>
   );
 }

@@ -34,6 +34,8 @@ async function download(file: string): Promise<Uint8Array> {
 }
 
 async function start(): Promise<void> {
+  // LiteRT would wait for the strongest GPU to wake, though the model runs on the CPU.
+  Object.defineProperty(navigator, 'gpu', { value: undefined });
   const runtime = loadLiteRt(new URL('.', self.location.href).href);
   const run = await loadModels(async (file) => (await Promise.all([download(file), runtime]))[0]);
   let frames = 0;

@@ -1,6 +1,7 @@
 import { SECOND } from '@crowd/core';
 import { addToSweep, NEW_SWEEP, type Estimate, type Sweep } from '@crowd/counter';
 import type { Sample } from '@/lib/camera/feed';
+import { steadyMarks, type Mark } from './marks';
 
 /** A dance floor never holds still. After this many usable frames its average is good enough. */
 const FRAMES_TO_GIVE_UP_SETTLING = 40;
@@ -13,6 +14,7 @@ const SLOW_FRAMES_TO_STOP = 3;
 export interface Counting {
   phase: 'counting';
   sweep: Sweep;
+  marks: Mark[];
   /** The last estimate that settled, until the total moves out of its range. */
   settledOn: Estimate | null;
   unsettledFrames: number;
@@ -25,6 +27,7 @@ export interface Counting {
 export const NEW_COUNTING: Counting = {
   phase: 'counting',
   sweep: NEW_SWEEP,
+  marks: [],
   settledOn: null,
   unsettledFrames: 0,
   slowFrames: 0,
@@ -41,20 +44,22 @@ export function addSample(counting: Counting, { observation, timeMs, pose }: Sam
     tilted: pose?.upright === false,
   };
   // Whatever a lowered phone sees would be averaged into the room's count.
-  if (timed.tilted) return timed;
+  if (timed.tilted) return { ...timed, marks: [] };
 
   const moment = { timeMs, headingDegrees: pose?.headingDegrees };
   const sweep = addToSweep(counting.sweep, observation, moment);
-  const { estimate, settled, hint } = sweep.reading;
-  if (!estimate) return { ...timed, sweep };
+  const { estimate, settled, hint, coverage, marks } = sweep.reading;
+  const isMoving = hint !== null || coverage > counting.sweep.reading.coverage;
+  const swept = { ...timed, sweep, marks: steadyMarks(isMoving ? [] : counting.marks, marks) };
+  if (!estimate) return swept;
 
   const unsettledFrames = counting.unsettledFrames + (hint ? 0 : 1);
   if (settled || unsettledFrames >= FRAMES_TO_GIVE_UP_SETTLING) {
-    return { ...timed, sweep, settledOn: estimate, unsettledFrames: 0 };
+    return { ...swept, settledOn: estimate, unsettledFrames: 0 };
   }
   const before = counting.settledOn;
   const holds = before && estimate.count >= before.low && estimate.count <= before.high;
-  return { ...timed, sweep, settledOn: holds ? before : null, unsettledFrames };
+  return { ...swept, settledOn: holds ? before : null, unsettledFrames };
 }
 
 export function isTooSlow({ slowFrames }: Counting): boolean {

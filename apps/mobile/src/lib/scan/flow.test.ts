@@ -53,6 +53,17 @@ describe('while counting', () => {
     expect(after(frame({}, sample)).sweep.moment).toEqual({ timeMs: 5, headingDegrees: 42 });
   });
 
+  test('a mark outlasts two frames that miss its person, unless the view moves on', () => {
+    const at = (x) => ({ x, y: 0.2, width: 0.1, height: 0.3 });
+    const shown = (...frames) => after(...frames).marks.map(({ x }) => x);
+    const both = frame({ marks: [at(0.1), at(0.5)] });
+    const one = frame({ marks: [at(0.11)] });
+    expect(shown(both, one, one)).toEqual([0.11, 0.5]);
+    expect(shown(both, one, one, one)).toEqual([0.11]);
+    expect(shown(both, frame({ marks: [], coverage: 0.3 }))).toEqual([]);
+    expect(shown(both, frame({ marks: [], hint: 'too_dark' }))).toEqual([]);
+  });
+
   test('a full turn ends the sweep and turns the camera off', () => {
     const flow = after(settledOn(80, { fullTurn: true }));
     expect(flow).toMatchObject({ phase: 'review', typed: '80', endedBy: 'full_turn' });

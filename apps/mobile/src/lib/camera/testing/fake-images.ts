@@ -9,11 +9,6 @@ const scaled = (picture, width, height) => ({
   height,
   at: (x, y) => picture.at((x * picture.width) / width, (y * picture.height) / height),
 });
-const cropped = (picture, left, top, right, bottom) => ({
-  width: right - left,
-  height: bottom - top,
-  at: (x, y) => picture.at(x + left, y + top),
-});
 const onItsSide = ({ width, height, at }) => ({
   width: height,
   height: width,
@@ -44,7 +39,7 @@ function tracked(fields, onDispose = () => {}) {
   return object;
 }
 
-/** A crop or resize that changes nothing gives the same bitmap, and disposing recycles it. */
+/** A resize that changes nothing gives the same bitmap, and disposing recycles it. */
 function androidImage(bitmap) {
   const alive = () => {
     if (bitmap.recycled) throw new Error('Cannot use a recycled bitmap');
@@ -53,7 +48,6 @@ function androidImage(bitmap) {
   const derive = (next) =>
     androidImage(next.width === bitmap.width && next.height === bitmap.height ? bitmap : next);
   const methods = {
-    crop: (...edges) => derive(cropped(alive(), ...edges)),
     resize: (width, height) => derive(scaled(alive(), width, height)),
     toRawPixelData: () => rawPixels(alive(), 'RGBA'),
   };
@@ -61,12 +55,11 @@ function androidImage(bitmap) {
   return tracked({ width, height, ...methods }, () => (bitmap.recycled = true));
 }
 
-/** Its size and `resize` obey the orientation label; `crop` and the raw pixels do not. */
+/** Its size and `resize` obey the orientation label; the raw pixels do not. */
 function iosImage(shown, stored = shown) {
   return tracked({
     width: shown.width,
     height: shown.height,
-    crop: (...edges) => iosImage(cropped(stored, ...edges)),
     resize: (width, height) => iosImage(scaled(shown, width, height)),
     toRawPixelData: () => rawPixels(stored, 'BGRA'),
   });
