@@ -1,7 +1,6 @@
 import { offsetByMetres } from '@crowd/core';
-import { simulatePan } from '@crowd/counter/testing';
+import { drawRoom, simulatePan } from '@crowd/counter/testing';
 import { expectAccessible } from './support/accessibility';
-import { drawRoom } from './support/drawn-room';
 import { walkTo } from './support/phone';
 import { button, confirmButton, countField, expect, test, watchCameraTracks } from './support/scan';
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Pixels } from '@crowd/counter';
 import type { Locator, Page } from '@playwright/test';
 import { withCamera, writeCameraFile } from './camera';
-import { drawRoom } from './drawn-room';
+import { drawRoom } from '@crowd/counter/testing';
 import { test as base, expect } from './fixtures';
 
 /** A browser with a camera. It shows four drawn people until `film` gives it something else. */

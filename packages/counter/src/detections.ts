@@ -61,7 +61,7 @@ function decode(outputs: ModelOutputs, input: Size, minLogit: number): Detection
   return found;
 }
 
-function overlapsAny(box: Rect, others: Rect[], maxOverlap: number): boolean {
+export function overlapsAny(box: Rect, others: Rect[], maxOverlap: number): boolean {
   'worklet';
   const { x: left, y: top, width, height } = box;
   const right = left + width;

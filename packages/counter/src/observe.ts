@@ -25,16 +25,18 @@ function inputFor(frame: Frame, look: Look, { gain }: Overview): Uint8Array<Arra
   return packRgb(readWords(frame, look.picture), look.input, gain, look.mirrored);
 }
 
-function viewOf(frame: Frame, look: Look, overview: Overview, outputs: ModelOutputs): View {
+function viewOf(frame: Frame, look: Look, overview: Overview, outputs: ModelOutputs): Observation {
   'worklet';
   const candidates = candidatesIn(outputs, look);
+  const marks = marksOf(candidates);
+  if (overview.murky && marks.length === 0) return { problem: 'too_dark' };
   return {
     problem: null,
     aspect: frame.width / frame.height,
     thumbnail: overview.thumbnail,
-    blank: overview.blank,
+    blank: overview.blank && marks.length === 0,
     sightings: weigh(candidates, FITTED),
-    marks: marksOf(candidates),
+    marks,
   };
 }
 

@@ -1,4 +1,4 @@
-import { type Frame, readWords, type Size } from './pixels';
+import { type Frame, readWords, type Size, type Words } from './pixels';
 
 export type LightProblem = 'too_dark' | 'lens_covered';
 
@@ -10,12 +10,12 @@ export interface Overview {
   gain: number;
   /** There is nothing in view to follow, as on a bare wall. */
   blank: boolean;
+  /** So dim that finding nobody proves nothing. */
+  murky: boolean;
   problem: LightProblem | null;
 }
 
 export const THUMBNAIL: Size = { width: 48, height: 32 };
-/** Each cell is the mean of this many pixels a side, since phones scale without smoothing. */
-const OVERSAMPLING = 2;
 
 /** A few lamps in view must not pass for a lit room. */
 const HIGHLIGHT_PERCENTILE = 0.95;
@@ -23,25 +23,29 @@ const HIGHLIGHT_PERCENTILE = 0.95;
 const LIT_HIGHLIGHT = 180;
 /** Of 255. Below this too few grey levels are left to show a person. */
 const MIN_HIGHLIGHT = 8;
+/** Of 255. */
+const MURKY_HIGHLIGHT = 24;
 /** Of 255. A camera exposes a bare wall brighter than this; a palm or a pocket stays darker. */
 const MIN_WALL_HIGHLIGHT = 60;
 /** Light that has come through a finger is this many times redder than it is green or blue. */
 const FINGER_REDNESS = 1.8;
 /** A cell is an edge when it differs from the mean of its two neighbours by this many levels. */
 const EDGE_LEVELS = 6;
+/** An edge must also exceed the grain, which a covered lens has plenty of, this many times. */
+const EDGE_OVER_GRAIN = 2.5;
 const MIN_EDGE_SHARE = 0.02;
 
-function edgeShare(thumbnail: number[]): number {
+function edgeShare(levels: number[], threshold: number): number {
   'worklet';
   const { width } = THUMBNAIL;
   let edges = 0;
-  for (let i = width; i < thumbnail.length - width; i++) {
-    const twice = 2 * thumbnail[i]!;
-    const down = thumbnail[i - width]! + thumbnail[i + width]!;
-    const across = (i + 1) % width > 1 ? thumbnail[i - 1]! + thumbnail[i + 1]! : twice;
-    if (Math.max(Math.abs(twice - down), Math.abs(twice - across)) > 2 * EDGE_LEVELS) edges++;
+  for (let i = width; i < levels.length - width; i++) {
+    const twice = 2 * levels[i]!;
+    const down = levels[i - width]! + levels[i + width]!;
+    const across = (i + 1) % width > 1 ? levels[i - 1]! + levels[i + 1]! : twice;
+    if (Math.max(Math.abs(twice - down), Math.abs(twice - across)) > 2 * threshold) edges++;
   }
-  return edges / thumbnail.length;
+  return edges / levels.length;
 }
 
 function highlightOf(levels: number[]): number {
@@ -55,41 +59,62 @@ function highlightOf(levels: number[]): number {
   return level;
 }
 
-export function takeOverview(frame: Frame): Overview {
-  'worklet';
-  const width = THUMBNAIL.width * OVERSAMPLING;
-  const height = THUMBNAIL.height * OVERSAMPLING;
-  const { words, wordsPerRow, red, green, blue } = readWords(frame, { width, height });
+interface Channel {
+  /** Each cell is the mean of four pixels, since phones scale without smoothing. */
+  cells: Float32Array;
+  total: number;
+  /** The deviation of the noise in one pixel, in levels. */
+  grain: number;
+}
 
-  // The brightest channel stands for grey, so that a room under coloured light is not called dark.
-  const levels: number[] = [];
-  let reds = 0;
-  let others = 0;
-  for (let top = 0; top < height; top += OVERSAMPLING) {
-    for (let left = 0; left < width; left += OVERSAMPLING) {
-      let r = 0;
-      let g = 0;
-      let b = 0;
-      for (let y = top; y < top + OVERSAMPLING; y++) {
-        for (let x = left; x < left + OVERSAMPLING; x++) {
-          const word = words[y * wordsPerRow + x]!;
-          r += (word >> red) & 255;
-          g += (word >> green) & 255;
-          b += (word >> blue) & 255;
-        }
-      }
-      const other = g > b ? g : b;
-      reds += r;
-      others += other;
-      levels.push((r > other ? r : other) / (OVERSAMPLING * OVERSAMPLING));
+function readChannel({ words, wordsPerRow, width, height }: Words, shift: number): Channel {
+  'worklet';
+  const cells = new Float32Array((width * height) / 4);
+  let total = 0;
+  let speckle = 0;
+  for (let top = 0, cell = 0; top < height; top += 2) {
+    for (let at = top * wordsPerRow, end = at + width; at < end; at += 2) {
+      const below = at + wordsPerRow;
+      const falling = ((words[at]! >> shift) & 255) + ((words[below + 1]! >> shift) & 255);
+      const rising = ((words[at + 1]! >> shift) & 255) + ((words[below]! >> shift) & 255);
+      cells[cell++] = (falling + rising) / 4;
+      total += falling + rising;
+      // One diagonal less the other cancels every slope and upright edge, and leaves noise.
+      speckle += falling > rising ? falling - rising : rising - falling;
     }
   }
+  return { cells, total, grain: (speckle / cells.length) * Math.sqrt(Math.PI / 8) };
+}
 
+function readCells(frame: Frame): { levels: number[]; redness: number; grain: number } {
+  'worklet';
+  const picture = readWords(frame, { width: THUMBNAIL.width * 2, height: THUMBNAIL.height * 2 });
+  const red = readChannel(picture, picture.red);
+  const green = readChannel(picture, picture.green);
+  const blue = readChannel(picture, picture.blue);
+  const levels: number[] = [];
+  // The brightest colour stands for grey, so that a room under coloured light is not called dark.
+  for (let i = 0; i < red.cells.length; i++) {
+    levels.push(Math.max(red.cells[i]!, green.cells[i]!, blue.cells[i]!));
+  }
+  return {
+    levels,
+    redness: red.total / Math.max(green.total, blue.total),
+    grain: Math.max(red.grain, green.grain, blue.grain),
+  };
+}
+
+export function takeOverview(frame: Frame): Overview {
+  'worklet';
+  const { levels, redness, grain } = readCells(frame);
   const highlight = highlightOf(levels);
   const gain = Math.max(1, LIT_HIGHLIGHT / Math.max(highlight, MIN_HIGHLIGHT));
   const thumbnail = levels.map((level) => Math.min(255, Math.round(level * gain)));
-  const blank = edgeShare(thumbnail) < MIN_EDGE_SHARE;
-  const covered = blank && (highlight < MIN_WALL_HIGHLIGHT || reds > FINGER_REDNESS * others);
-  const problem = highlight < MIN_HIGHLIGHT ? 'too_dark' : covered ? 'lens_covered' : null;
-  return { thumbnail, gain, blank, problem };
+  const edge = Math.max(EDGE_LEVELS / gain, EDGE_OVER_GRAIN * grain);
+  const blank = edgeShare(levels, edge) < MIN_EDGE_SHARE;
+  const covered = blank && (highlight < MIN_WALL_HIGHLIGHT || redness > FINGER_REDNESS);
+  const murky = highlight < MURKY_HIGHLIGHT;
+  const tooDark = highlight < MIN_HIGHLIGHT || (murky && blank);
+  const problem = tooDark ? 'too_dark' : covered ? 'lens_covered' : null;
+  return { thumbnail, gain, blank, murky, problem };
 }

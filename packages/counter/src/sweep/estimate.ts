@@ -13,9 +13,9 @@ export interface Estimate {
 /** People in one view. Past this they hide each other, and the count tends to fall short. */
 const DENSE_VIEW = 50;
 
-/** The usual size of a count's error, which grows more slowly than the count. */
+/** How a count's error grows with it: chance rules in small crowds, and proportion in large ones. */
 export function spreadOf(people: number): number {
-  return Math.pow(people + 1, 0.7);
+  return Math.max(Math.pow(people + 1, 0.7), 0.3 * people);
 }
 
 export function estimateOf({ people, fullestView }: StripTotals, margins: Margins): Estimate {

@@ -14,6 +14,15 @@ const SLICES_PER_FRAME = 20;
 /** Older looks fade, so that the count follows people who come and go. */
 const REMEMBERED_LOOKS = 3 * LOOKS_PER_CYCLE;
 
+/** A person cut by the frame's edge seems to stand in its outermost slice, so that counts little. */
+const EDGE_LOOK = 0.1;
+
+function merged(known: Slice | undefined, fresh: Slice): Slice {
+  if (!known) return fresh;
+  const looks = Math.min(known.looks + fresh.looks, REMEMBERED_LOOKS);
+  return { people: known.people + ((fresh.people - known.people) * fresh.looks) / looks, looks };
+}
+
 /** Lays a view on the strip, with its left edge `position` frame widths along. */
 export function layOn(
   strip: Strip,
@@ -32,9 +41,8 @@ export function layOn(
     const known = strip.get(first + i);
     // A ceiling or a passing coat says nothing about the people who were seen here before.
     if (view.blank && known) return;
-    const looks = Math.min((known?.looks ?? 0) + 1, REMEMBERED_LOOKS);
-    const mean = known?.people ?? 0;
-    next.set(first + i, { people: mean + (people - mean) / looks, looks });
+    const look = i === 0 || i === SLICES_PER_FRAME - 1 ? EDGE_LOOK : 1;
+    next.set(first + i, merged(known, { people, looks: look }));
   });
   return next;
 }
@@ -43,19 +51,28 @@ export interface StripTotals {
   people: number;
   /** The most people in any stretch one frame wide. */
   fullestView: number;
+  /** The share of a full turn that has been seen. */
+  coverage: number;
 }
 
-/** Adds up the strip between two positions, in frame widths. */
-export function addUp(strip: Strip, from: number, to: number): StripTotals {
-  const peopleAt = (slice: number): number => strip.get(slice)?.people ?? 0;
-  const first = Math.round(from * SLICES_PER_FRAME);
+/** Adds up the strip. Slices a full turn apart, `turnWidths` frames, show the same people. */
+export function addUp(strip: Strip, turnWidths: number): StripTotals {
+  const around = Math.round(turnWidths * SLICES_PER_FRAME);
+  const ring = new Array<Slice | undefined>(around).fill(undefined);
+  strip.forEach((slice, number) => {
+    const at = ((number % around) + around) % around;
+    ring[at] = merged(ring[at], slice);
+  });
+
   let people = 0;
-  let behind = 0;
+  let seen = 0;
+  let inView = 0;
   let fullestView = 0;
-  for (let i = first; i < Math.round(to * SLICES_PER_FRAME); i++) {
-    people += peopleAt(i);
-    if (i - SLICES_PER_FRAME >= first) behind += peopleAt(i - SLICES_PER_FRAME);
-    fullestView = Math.max(fullestView, people - behind);
+  for (let i = 0; i < around + SLICES_PER_FRAME; i++) {
+    inView += (ring[i % around]?.people ?? 0) - (ring[i - SLICES_PER_FRAME]?.people ?? 0);
+    fullestView = Math.max(fullestView, inView);
+    people += ring[i]?.people ?? 0;
+    if (ring[i]) seen++;
   }
-  return { people, fullestView };
+  return { people, fullestView, coverage: seen / around };
 }

@@ -1,12 +1,13 @@
 import { FITTED } from '../fitted';
-import { LOOKS_PER_CYCLE } from '../looks';
 import type { Observation, View } from '../observe';
 import type { LightProblem } from '../overview';
 import type { Rect } from '../pixels';
 import { type Estimate, estimateOf } from './estimate';
+import { type Mark, marksAfter } from './marks';
+import { hasSettled, type Progress, withProgress } from './settle';
 import { addUp, layOn, type Strip } from './strip';
 import { follow, NEW_TRACK, type Track } from './track';
-import { type Turn, turnTo, viewDegrees } from './turn';
+import { type Turn, turnTo, viewDegrees, withView } from './turn';
 
 export type Hint = 'slower' | LightProblem;
 
@@ -37,73 +38,55 @@ export interface Sweep {
   reading: Reading;
   track: Track;
   strip: Strip;
+  marks: Mark[];
   turn?: Turn;
-  /** The furthest positions reached, in frame widths. */
-  leftmost: number;
-  rightmost: number;
-  /** When the last view was counted, and how far the gyroscope had turned by then. */
-  counted?: { timeMs: number; degrees?: number };
-  /** The latest totals, oldest first. */
-  totals: number[];
+  /** When the last view was counted. */
+  countedAtMs?: number;
+  history: Progress[];
 }
 
 export const NEW_SWEEP: Sweep = {
   reading: { estimate: null, settled: false, coverage: 0, fullTurn: false, marks: [], hint: null },
   track: NEW_TRACK,
   strip: new Map(),
-  leftmost: 0,
-  rightmost: 0,
-  totals: [],
+  marks: [],
+  history: [],
 };
 
 /** In frame widths a second. Any faster and indoor exposures smear people away. */
 const MAX_SPEED = 1.2;
 /** In frame widths a frame. Any further and a slow phone sees each person too few times. */
 const MAX_STEP = 0.4;
-/** Settled means that recent totals lie within this share of the count, or within one person. */
-const SETTLED_SPREAD = 0.08;
-const SETTLED_FRAMES = 4;
-
-function hasSettled(totals: number[]): boolean {
-  if (totals.length < LOOKS_PER_CYCLE) return false;
-  const recent = totals.slice(-SETTLED_FRAMES);
-  const most = Math.max(...recent);
-  return most - Math.min(...recent) <= Math.max(1, most * SETTLED_SPREAD);
-}
-
 function addView(sweep: Sweep, view: View, timeMs: number, turn: Turn | undefined): Sweep {
-  const { counted } = sweep;
-  const frameDegrees = viewDegrees(view.aspect, sweep.turn, sweep.rightmost - sweep.leftmost);
-  const turned =
-    turn && counted?.degrees !== undefined
-      ? (turn.degrees - counted.degrees) / frameDegrees
-      : undefined;
+  const frameDegrees = viewDegrees(view.aspect, turn);
+  const turned = turn?.views && (turn.degrees - turn.views.last.degrees) / frameDegrees;
   const track = follow(sweep.track, view, turned);
-  const leftmost = Math.min(sweep.leftmost, track.position);
-  const rightmost = Math.max(sweep.rightmost, track.position);
   const strip = layOn(sweep.strip, view, track.position);
+  const sums = addUp(strip, 360 / frameDegrees);
+  const history = withProgress(sweep.history, { people: sums.people, slices: strip.size });
 
-  const pannedDegrees = turn ? turn.most - turn.least : (rightmost - leftmost) * frameDegrees;
-  const seenDegrees = pannedDegrees + frameDegrees;
-  const fullTurn = seenDegrees >= 360;
-  // Past a full turn the two ends of the strip show the same people.
-  const seenTwice = Math.max(0, seenDegrees - 360) / frameDegrees;
-  const sums = addUp(strip, leftmost + seenTwice / 2, rightmost + 1 - seenTwice / 2);
-  const totals = [...sweep.totals, sums.people].slice(-LOOKS_PER_CYCLE);
-
-  const seconds = counted ? (timeMs - counted.timeMs) / 1000 : Infinity;
+  const marks = marksAfter(track.lost ? [] : sweep.marks, view.marks, track.step);
+  const fullTurn = sums.coverage === 1;
+  const seconds = (timeMs - (sweep.countedAtMs ?? -Infinity)) / 1000;
   const tooFast =
     (track.lost && !view.blank) || Math.abs(track.step) > Math.min(MAX_STEP, MAX_SPEED * seconds);
   const reading: Reading = {
     estimate: estimateOf(sums, FITTED),
-    settled: fullTurn || (!tooFast && hasSettled(totals)),
-    coverage: Math.min(1, seenDegrees / 360),
+    settled: fullTurn || (!tooFast && hasSettled(history)),
+    coverage: sums.coverage,
     fullTurn,
-    marks: view.marks,
+    marks,
     hint: tooFast && !fullTurn ? 'slower' : null,
   };
-  const now = { timeMs, degrees: turn?.degrees };
-  return { reading, track, strip, turn, leftmost, rightmost, counted: now, totals };
+  return {
+    reading,
+    track,
+    strip,
+    marks,
+    turn: turn && withView(turn, track.position),
+    countedAtMs: timeMs,
+    history,
+  };
 }
 
 /** The sweep after one more frame. Start from NEW_SWEEP. */
@@ -114,5 +97,5 @@ export function addToSweep(sweep: Sweep, observation: Observation, moment: Momen
   if (!observation.problem) return addView(sweep, observation, timeMs, turn);
 
   const reading = { ...sweep.reading, settled: false, marks: [], hint: observation.problem };
-  return { ...sweep, reading, turn, totals: [] };
+  return { ...sweep, reading, turn, marks: [], history: [] };
 }

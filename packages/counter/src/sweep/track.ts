@@ -21,10 +21,10 @@ export const NEW_TRACK: Track = { position: 0, step: 0, lost: false, landmarks: 
 
 /** In frame widths. */
 const LANDMARK_SPACING = 0.2;
-/** In frame widths: how far the picture may overrule a gyroscope read a moment late. */
-const GYROSCOPE_SLACK = 0.15;
-/** In frame widths: how far from its last speed a pan is looked for first. */
-const STEADY_REACH = 0.2;
+/** The share of the gyroscope's move that the picture may correct, for lens and timing. */
+const GYROSCOPE_SLACK = 0.6;
+/** In frame widths: how far from its expected place a view is looked for first. */
+const NEAR_REACH = 0.2;
 /** Unrelated views correlate below this. */
 const MIN_LIKENESS = 0.3;
 /** Above this there is no need to look further. Below it, the scene has changed since. */
@@ -62,18 +62,16 @@ export function follow(track: Track, view: View, turn: number | undefined): Trac
   }
 
   const fingerprint = fingerprintOf(view.thumbnail);
-  let found = locate(
-    landmarks,
-    fingerprint,
-    expected,
-    turn === undefined ? STEADY_REACH : GYROSCOPE_SLACK,
-  );
+  let found = locate(landmarks, fingerprint, expected, NEAR_REACH);
   if (turn === undefined && found.likeness < SURE_LIKENESS) {
     const anywhere = locate(landmarks, fingerprint, track.position, Infinity);
     if (anywhere.likeness > found.likeness) found = anywhere;
   }
   const matched = found.likeness >= MIN_LIKENESS;
-  const position = matched ? found.position : expected;
+  // A picture that moves while the gyroscope is still shows people walking, not a pan.
+  const slack = turn === undefined ? Infinity : Math.abs(turn) * GYROSCOPE_SLACK;
+  const correction = matched ? Math.max(-slack, Math.min(slack, found.position - expected)) : 0;
+  const position = expected + correction;
 
   const distant = landmarks.filter((old) => Math.abs(old.position - position) > LANDMARK_SPACING);
   const isKnown = distant.length < landmarks.length && found.likeness >= SURE_LIKENESS;

@@ -1,4 +1,4 @@
-import type { Pixels } from '@crowd/counter';
+import type { Pixels } from '../pixels';
 import sharp from 'sharp';
 
 const HEIGHT = 640;
