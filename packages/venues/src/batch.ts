@@ -1,12 +1,15 @@
 import { tidy } from './clean/names';
 import { toRecord } from './clean/to-record';
 import { listFiles, readRows } from './read/files';
-import { RefusedFile, type Problem } from './read/row';
+import { RefusedFile, type Problem, type SkipReason } from './read/row';
 import { isOlder, openSourceOf, type VenueRecord } from './record';
 import { compareText } from './text';
 
 /** Bounds the memory of one run: several times all five cities' venues in every open source. */
 const MAX_VENUE_ROWS = 200_000;
+
+/** A source that now says one of these about its own record takes that record back. */
+const ENDS_A_VENUE: SkipReason[] = ['closed', 'other_kind', 'not_a_venue'];
 
 export interface RowLabel {
   file: string;
@@ -25,7 +28,7 @@ export interface Batch {
   /** A record read twice is here once, in its newest form. */
   records: VenueRecord[];
   labels: Map<string, RowLabel>;
-  /** Records that their source says have closed. */
+  /** Records that their source says have closed, or are now something else. */
   closures: Closure[];
   skipped: (RowLabel & Problem)[];
 }
@@ -48,7 +51,7 @@ export async function readBatch(
           ...record,
           ...(record.detail && { detail: tidy(record.detail) }),
         });
-        if (record.reason === 'closed' && openSourceOf(row.sourceId)) {
+        if (ENDS_A_VENUE.includes(record.reason) && openSourceOf(row.sourceId)) {
           batch.closures.push({ key: `${row.source}:${row.sourceId}`, date: row.date ?? null });
         }
         return;

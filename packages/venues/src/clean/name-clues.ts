@@ -16,7 +16,7 @@ export const SHOWS: Record<Category, RegExp> = {
 
 /** What the name says the place is, whatever else it says. */
 export const NEVER_A_VENUE = anyPhrase(`
-  cyber ?(cafe|caffe|zone|point|net|world), internet, net cafe, gaming, xerox, computers?,
+  cyber ?(cafe|caffe|zone|point|net|world), internet, (net|pc) cafe, technogym, gaming, xerox, computers?,
   canteen, mess, cafeteria$, food court, cloud kitchen, home cooked, cater(ers?|ing), tiff[ie]ns?,
   (tea|chai|coffee|juice|pan|food|snacks?|cigarette) stall, stall$, tapa?ri, amr[iu]t+ul+ya, chaha,
   cha(i|h) ?wall?(a+h?|e), chai (gaadi|thela|kada), tea (shop|point|cent(re|er)|depot|store|corner|hotel|company|traders?), nagori,
@@ -32,7 +32,7 @@ export const NEVER_A_VENUE = anyPhrase(`
   juice (shop|point), clinic, salon$, spa$, pharmacy,
   (pvt|private) (ltd|limited), ltd, llp, enterprises?, traders?, distributors?, suppliers?,
   bar (council|association), (lions?|rotary|police|fans?|officers|cricket) club, gymkhana,
-  (airport|visa|media|vip|business|departure|arrival|executive|platinum|premium|t[12]|travel|club) lounge$,
+  (airport|priority|visa|media|vip|business|departure|arrival|executive|platinum|premium|t[12]|travel|club) lounge$,
   (beauty|hair|spa|nail|dental|skin|makeup|mobile) lounge, lounge .*airport, near me, ^best (cafe|bar|pub|restaurant)s? in,
   (gb|g b) road$, (open|outdoor|open air) gym, calisthenics park`);
 
@@ -41,7 +41,7 @@ export const OTHER_TRADE = anyPhrase(`
   \\w*juices?, cane, lassi, (milk)?shakes?, coconut, ice ?creams?, kulfi, falooda, sweets?, mithai\\w*,
   mishta\\w*, bakery, bakers?, bakes, cakes?, pastry, pastries, confectioner[sy], condiments?, chaats?,
   snacks?, refreshments?, fast food, dhaba, darshini, upahara?, sagar, idli, dosa, biryani,
-  parath?a, thali, momos?, mo mo, shawarma, rolls?, vada ?pav, pizzas?, burgers?, chinese, foods?,
+  parath?as?, bites, cream, thali, momos?, mo mo, shawarma, rolls?, vada ?pav, pizzas?, burgers?, chinese, foods?,
   restaurant, hotel, lunch home, veg, vegetarian, mcdonalds, kfc, subway, dominos, stores?, mart,
   tea (house|and|co|master), thela, milk, dairy, nandini, amul, wellness, \\w*yoga\\w*, pilates,
   biriyani, bh[au][vw]an, darbar, \\w+darshini, udupi\\w*, iyengars?, \\w+wall?a, chat, curry, thai, wok,

@@ -14,7 +14,7 @@ const OTHER_SOURCE_CHAIN_METRES = 250;
 /** "Sagar Cafe" and "Sagar Bar" are one venue only in one building. */
 const OTHER_CATEGORY_METRES = 60;
 /** "Cafe Firdos" and "Cafe Firdaus" are one venue only at one door. */
-const FAINT_METRES = 20;
+const FAINT_METRES = 30;
 /** A weak pin for a name that no other place around has. Overture's Leopold Cafe is 1.2 km off. */
 export const STRAY_METRES = 1500;
 /** The same when Overture repeats a name, which may also be a second branch. */

@@ -95,6 +95,13 @@ describe('GeoJSON from OpenStreetMap', () => {
     ]);
   });
 
+  test('a venue that has become a bank counts as closed, unless that news is the older', async () => {
+    const as = (amenity, date) =>
+      feature({ '@id': 'node/1', '@date': date, amenity, name: 'Otter' });
+    expect(await recordsOf(as('pub', '2019'), as('bank', '2026'))).toEqual([]);
+    expect(await recordsOf(as('pub', '2026'), as('bank', '2019'))).toHaveLength(1);
+  });
+
   test('a disused venue counts as closed', async () => {
     const { closures } = await read(
       'a.geojson',
