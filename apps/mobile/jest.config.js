@@ -4,10 +4,7 @@ const SHIPPED_UNCOMPILED = [
   'expo',
   '@expo',
   '@shopify/flash-list',
-  '@gorhom',
   'standard-navigation',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {

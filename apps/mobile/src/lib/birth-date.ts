@@ -13,7 +13,7 @@ const SHAPES: [shape: RegExp, pattern: string][] = [
   [/^[a-z]{3} \d\d? \d{4}$/, 'MMM d yyyy'],
 ];
 
-export type TypedBirthDate = { date: string; spelled: string } | { problem: string };
+type TypedBirthDate = { date: string; spelled: string } | { problem: string };
 
 /** `date` is YYYY-MM-DD. `spelled` is shown back, so that a swapped day and month are seen. */
 export function readBirthDate(typed: string, now: number): TypedBirthDate {

@@ -9,11 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
-}));
 jest.mock('react-native-vision-camera', () => ({
   useCameraPermission: () => ({ hasPermission: true }),
 }));

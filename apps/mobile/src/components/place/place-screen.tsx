@@ -11,9 +11,9 @@ import { placeNow, type PlaceNow } from '@/lib/place-now';
 import { usePlacePage } from '@/queries/place';
 import { useNow } from '@/stores/clock';
 import { setLastPlace } from '@/stores/viewing';
-import { PlaceActions } from './place-actions';
 import { PlaceBody } from './place-body';
 import { ScanAction } from './scan-action';
+import { StandHereButton } from './stand-here-button';
 import { useListedPlace } from './use-listed-place';
 
 /** Friends' "Plan" button offers the place that was looked at last. */
@@ -67,7 +67,7 @@ export function PlaceScreen(): ReactElement {
       backdrop={
         <Glow tint={LEVEL_LOOKS[place.level].colour} strength={isDim ? FADED_OPACITY : 1} />
       }
-      actions={place.status !== 'removed' && <PlaceActions place={place} />}
+      actions={place.status !== 'removed' && <StandHereButton place={place} />}
       footer={<ScanAction place={place} scanLimit={query.data?.scanLimit ?? null} />}
       onRefresh={query.refetch}
     >
