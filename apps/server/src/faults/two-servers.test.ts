@@ -1,5 +1,6 @@
-import { DAY, MINUTE } from '@crowd/core';
+import { BOARD_STEP, DAY, MINUTE } from '@crowd/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { scanNewPlaces, signUpModerator } from '../testing/moderation';
 import { POSTGRES_URL } from '../testing/scratch-database';
 import { TestServer } from '../testing/test-server';
 
@@ -67,5 +68,47 @@ describe.runIf(POSTGRES_URL)('two servers on one PostgreSQL', () => {
       expect(socket.heard('notification')).toHaveLength(1);
     }
     expect((await user.get('/me/notifications')).body.notifications).toHaveLength(1);
+  });
+
+  test("hiding on one takes a row off the other's board", async () => {
+    const [user, viewer] = await one.signUpMany(2);
+    await scanNewPlaces(one, user, 1);
+    one.clock.advance(BOARD_STEP);
+    const rows = async () =>
+      (await viewer.on(two).get('/leaderboard?city=BLR')).body.rows.filter(
+        ({ id }) => id === user.id,
+      );
+    expect(await rows()).toHaveLength(1);
+    await user.patch('/me', { hiddenFromBoard: true });
+    await expect.poll(rows).toEqual([]);
+  });
+
+  test('voids that race each other and new scans leave one bonus, and XP that adds up', async () => {
+    const [moderator, place] = [await signUpModerator(one), await one.addPlace()];
+    const [early, late] = [await one.signUpMany(6), await one.signUpMany(6)];
+    const scanIds = [];
+    for (const user of early) scanIds.push((await user.scan(place, 20)).body.scan.id);
+    const answers = await Promise.all([
+      ...scanIds.map((id, n) =>
+        moderator.on(n % 2 ? one : two).post(`/scans/${id}/void`, { reason: 'Made up' }),
+      ),
+      ...late.map((user, n) => user.on(n % 2 ? one : two).scan(place, 20)),
+    ]);
+
+    expect(answers.filter(({ status }) => status >= 300)).toEqual([]);
+    const xpOf = (users) => Promise.all(users.map(async (user) => (await user.me()).xp));
+    expect(await xpOf(early)).toEqual([0, 0, 0, 0, 0, 0]);
+    expect((await xpOf(late)).sort()).toEqual([10, 10, 10, 10, 10, 15]);
+  });
+
+  test('both may purge at once', async () => {
+    const [users, place] = [await one.signUpMany(8), await one.addPlace()];
+    for (const user of users) await user.scan(place, 5).then(() => user.delete('/me'));
+    one.clock.advance(DAY);
+    await Promise.all([one.runJobs(), two.runJobs()]);
+    const scans = one.context.db.selectFrom('scans').where('placeId', '=', place.id);
+    await expect
+      .poll(() => scans.select(['count', 'userId', 'lat']).execute())
+      .toEqual(Array(8).fill({ count: 5, userId: null, lat: null }));
   });
 });

@@ -1,8 +1,10 @@
 import { CITIES, offsetByMetres } from '@crowd/core';
 import { beforeEach, expect, test } from 'vitest';
+import { shippedFiles } from '../shipped-files';
 import { APPROVE, REJECT, signUpModerator } from '../testing/moderation';
 import { serveForTests } from '../testing/serve-for-tests';
 import { inboxOf, TestPlan } from '../testing/social';
+import { loadCatalogue } from '../venues/load-catalogue';
 
 const server = await serveForTests();
 const [moderator, colleague] = [await signUpModerator(server), await signUpModerator(server)];
@@ -115,6 +117,14 @@ test('a new place is listed on approval, once though two people suggest it', asy
   expect(await listed(placeId)).toMatchObject({ ...proposed, city: 'BLR', level: 'unknown' });
   expect((await user.scan(await shown(placeId), 12)).status).toBe(201);
   expect((await suggestNew('IRON ATTIC')).body.code).toBe('place_exists');
+});
+
+test('a new place outlives a catalogue update', async () => {
+  const { placeId } = (await review(await suggestNew('Quiet Loft'))).body.fix;
+  const before = await shown(placeId);
+  await loadCatalogue(server.context, shippedFiles.catalogue);
+  expect(await shown(placeId)).toEqual(before);
+  expect(await listed(placeId)).toBeDefined();
 });
 
 test.each([

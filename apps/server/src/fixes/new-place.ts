@@ -1,4 +1,5 @@
 import {
+  distanceMetres,
   isWithinScanRange,
   offsetByMetres,
   SCAN_RADIUS_METRES,
@@ -20,21 +21,23 @@ export async function checkNewPlace(
 ): Promise<Required<ProposedPlace> & { city: City }> {
   const city = cityAt(proposed);
   if (!city) throw new Refusal('invalid_input', 'That spot is outside the five cities.');
-  const twin = (await placesAround(db, city, proposed)).find(
+  const twin = (await placesAround(db, proposed)).find(
     ({ name }) => squash(name) === squash(proposed.name),
   );
   if (twin) throw new Refusal('place_exists', `${twin.name} is already listed here.`);
   return { ...proposed, city, area: proposed.area ?? areaAt(city, proposed) };
 }
 
-async function placesAround(db: Db, city: City, pin: LatLng): Promise<{ name: string }[]> {
+/** The active places within scanning range of a pin, nearest first. */
+export async function placesAround(db: Db, pin: LatLng): Promise<{ name: string }[]> {
   const band = await db
     .selectFrom('places')
     .select(['name', 'lat', 'lng'])
-    .where('city', '=', city)
     .where('status', '=', 'active')
     .where('lat', '>=', offsetByMetres(pin, -SCAN_RADIUS_METRES).lat)
     .where('lat', '<=', offsetByMetres(pin, SCAN_RADIUS_METRES).lat)
     .execute();
-  return band.filter((place) => isWithinScanRange(pin, place));
+  return band
+    .filter((place) => isWithinScanRange(pin, place))
+    .sort((a, b) => distanceMetres(pin, a) - distanceMetres(pin, b));
 }

@@ -1,36 +1,18 @@
-import {
-  distanceMetres,
-  isWithinScanRange,
-  type FixToReview,
-  type PlaceSummary,
-} from '@crowd/core';
-import { cityAt } from '@crowd/venues/geography';
+import type { FixToReview, LatLng } from '@crowd/core';
+import { sql } from 'kysely';
 import type { Context } from '../context';
-import { toFix, type FixRow } from '../fixes/fix-views';
+import { toFix } from '../fixes/fix-views';
+import { placesAround } from '../fixes/new-place';
 import { SUMMARY_COLUMNS, toPlaceSummary } from '../places/place-views';
 
 const NEIGHBOURS_SHOWN = 12;
 
-async function neighboursOf(context: Context, { type, proposed }: FixRow): Promise<string[]> {
-  const { lat, lng } = proposed;
-  if (type !== 'new_place' || lat === undefined || lng === undefined) return [];
-  const pin = { lat, lng };
-  const city = cityAt(pin);
-  const places: PlaceSummary[] = city ? [...(await context.cityLists.placesOf(city)).values()] : [];
-  return places
-    .filter((place) => isWithinScanRange(pin, place))
-    .sort((a, b) => distanceMetres(pin, a) - distanceMetres(pin, b))
-    .slice(0, NEIGHBOURS_SHOWN)
-    .map(({ name }) => name);
-}
-
 /** Without their authors: a pin says where someone stood. */
-export async function fixesToReview(context: Context, limit: number): Promise<FixToReview[]> {
-  const { db, clock } = context;
+export async function fixesToReview({ db, clock }: Context, limit: number): Promise<FixToReview[]> {
   const fixes = await db
     .selectFrom('placeFixes')
     .selectAll()
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .orderBy('createdAt')
     .orderBy('id')
     .limit(limit)
@@ -45,7 +27,8 @@ export async function fixesToReview(context: Context, limit: number): Promise<Fi
   return Promise.all(
     fixes.map(async (fix) => {
       const place = places.find(({ id }) => id === fix.placeId);
-      const nearby = await neighboursOf(context, fix);
+      const around = fix.type === 'new_place' ? await placesAround(db, fix.proposed as LatLng) : [];
+      const nearby = around.slice(0, NEIGHBOURS_SHOWN).map(({ name }) => name);
       return { ...toFix(fix), place: place ? toPlaceSummary(place, clock.now()) : null, nearby };
     }),
   );

@@ -1,4 +1,5 @@
 import type { ReportToReview } from '@crowd/core';
+import { sql } from 'kysely';
 import { PERSON_COLUMNS, toPerson } from '../accounts/users';
 import type { Db } from '../db/open';
 
@@ -12,7 +13,7 @@ export async function reportsToReview(
     .selectFrom('reports')
     .innerJoin('users', 'users.id', 'subjectId')
     .select([...PERSON_COLUMNS, 'reports.id as reportId', 'kind', 'note', 'reports.createdAt'])
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .where('subjectId', '<>', moderatorId)
     .where('deletionRequestedAt', 'is', null)
     .where('suspendedAt', 'is', null)

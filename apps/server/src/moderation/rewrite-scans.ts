@@ -1,30 +1,39 @@
-import { addSample, istWeekHour, type ProfileHour } from '@crowd/core';
+import {
+  addSample,
+  HOUR,
+  istStartOf,
+  istWeekHour,
+  type ProfileHour,
+  type TimedCount,
+} from '@crowd/core';
 import { sql } from 'kysely';
 import type { Work } from '../db/transact';
+import { epochMilliseconds } from '../places/count-history';
 import { refreshCrowdState } from '../places/crowd-state';
 import { settleRewards } from '../rewards/settle-rewards';
 import { saveProfileHour } from '../scans/hourly-profile';
 import { hasChanged, type PastScan } from './replay-scans';
 import type { ScanCase } from './scan-case';
 
-function hourOfWeek({ at }: PastScan): number {
-  const { weekday, hour } = istWeekHour(at);
-  return weekday * 24 + hour;
-}
+const HOURS_A_WEEK = 7 * 24;
 
 /** An exponential average cannot take a sample back, so the hour is folded again from the start. */
-function refoldHour(work: Work, placeId: string, scans: PastScan[], changed: PastScan): void {
-  const slot = scans
-    .filter((scan) => scan.acceptedAt !== null && hourOfWeek(scan) === hourOfWeek(changed))
-    .reduce<ProfileHour | undefined>(addSample, undefined);
+async function refoldHour(work: Work, placeId: string, hourStart: number): Promise<void> {
+  const sinceHourStart = sql`${epochMilliseconds('created_at')} - ${hourStart}`;
+  const { rows } = await sql<TimedCount>`
+    select count, ${epochMilliseconds('created_at')} as at from scans
+    where place_id = ${placeId} and status = 'accepted'
+      and floor((${sinceHourStart}) / ${HOUR})::int % ${HOURS_A_WEEK} = 0
+    order by created_at, sequence`.execute(work.db);
+  const slot = rows.reduce<ProfileHour | undefined>(addSample, undefined);
   if (slot) return work.writeLast(saveProfileHour(placeId, slot));
-  const { weekday, hour } = istWeekHour(changed.at);
+  const { weekday, hour } = istWeekHour(hourStart);
   work.writeLast(sql`delete from hourly_profiles
     where place_id = ${placeId} and weekday = ${weekday} and hour = ${hour}`);
 }
 
 /**
- * Stores `after` as the place's scans, voiding any that it lacks, and reworks all that follows
+ * Stores `after` in place of the case's scans, voiding any that it lacks, and reworks all that follows
  * from them. Watchers are not told: nothing here is a fresh count.
  */
 export async function rewriteScans(
@@ -35,7 +44,7 @@ export async function rewriteScans(
 ): Promise<void> {
   const kept = new Map(after.map((scan) => [scan.id, scan]));
   const xpChanges = new Map<string, number>();
-  const changedHours = new Map<number, PastScan>();
+  const changedHours = new Set<number>();
 
   for (const before of scans) {
     const scan = kept.get(before.id);
@@ -48,12 +57,12 @@ export async function rewriteScans(
       .$if(status === 'flagged', (update) => update.set({ needsReview: true }))
       .where('id', '=', before.id)
       .execute();
-    changedHours.set(hourOfWeek(before), before);
+    changedHours.add(istStartOf(HOUR, before.at));
     const { userId } = before;
     if (userId) xpChanges.set(userId, (xpChanges.get(userId) ?? 0) + xp - before.xp);
   }
 
   for (const [userId, xpChange] of xpChanges) await settleRewards(work, userId, xpChange);
-  for (const changed of changedHours.values()) refoldHour(work, place.id, after, changed);
-  await refreshCrowdState(work, place, now);
+  for (const hourStart of changedHours) await refoldHour(work, place.id, hourStart);
+  if (changedHours.size > 0) await refreshCrowdState(work, place, now);
 }

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@crowd/core';
+import { BOARD_STEP, DAY, MINUTE } from '@crowd/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { scanNewPlaces, signUpModerator } from '../testing/moderation';
@@ -9,6 +9,7 @@ const server = await serveForTests();
 const { clock } = server;
 const { db } = server.context;
 const LATE_EVENING = ist('2027-01-08 22:30');
+const WEEK = (7 * DAY) / MINUTE;
 const moderator = await signUpModerator(server);
 const voidScan = (id, by = moderator) => by.post(`/scans/${id}/void`, { reason: 'Made up' });
 
@@ -71,6 +72,11 @@ test.each([
   ['the only scan', inTurn(30), 0],
   ['the scan that took the bonus', inTurn(30, 12, 14), 0],
   ['the scan that set the capacity', inTurn(20, 300, 22, 24, 26, 28), 1],
+  [
+    'one of three weeks at the same hour',
+    [0, WEEK, WEEK].map((wait, n) => [wait, n, 0, 10 * n]),
+    1,
+  ],
   ['a flagged scan', inTurn(10, 10, 10, 200), 3],
   ['a scan that got an honest one flagged', inTurn(0, 0, 0, 40, 41), 2],
   ['a scan that shielded another from a flag', inTurn(10, 10, 90, 95, 100), 2],
@@ -79,7 +85,7 @@ test.each([
 );
 
 test('so does voiding any scan of any history', { timeout: 240_000 }, () => {
-  const wait = fc.constantFrom(0, 1, 2, 5, 5, 21, 30, 46, 119, 120, (7 * DAY) / MINUTE);
+  const wait = fc.constantFrom(0, 1, 2, 5, 5, 21, 30, 46, 119, 120, WEEK);
   const count = fc.constantFrom(0, 3, 10, 12, 31, 40, 150);
   const step = fc.tuple(wait, fc.nat(5), fc.constantFrom(0, 0, 0, 0, 1), count);
   const history = fc.array(step, { minLength: 10, maxLength: 16 });
@@ -121,4 +127,16 @@ test('a void gives back the scan of the day, once, and only a moderator can make
   expect(answers.map(({ status }) => status).sort()).toEqual([204, 409]);
   expect((await user.me()).xp).toBe(75);
   expect((await user.scan(place, 5)).status).toBe(201);
+});
+
+test("other people's boards show a void only from the next cut-off", async () => {
+  const [user, onlooker] = [await server.signUp({ city: 'GOA' }), await server.signUp()];
+  const [scanId] = await scanNewPlaces(server, user, 1);
+  const rows = async () => (await onlooker.get('/leaderboard?city=GOA&period=all')).body.rows;
+  clock.advance(BOARD_STEP);
+  expect(await rows()).toHaveLength(1);
+  await voidScan(scanId);
+  expect(await rows()).toHaveLength(1);
+  clock.advance(BOARD_STEP);
+  expect(await rows()).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { DetailPage } from '@/components/ui/detail-page';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { PillButton } from '@/components/ui/pill-button';
 import { RoundButton } from '@/components/ui/round-button';
-import { space } from '@/constants/theme';
+import { colour, corner, layout, space } from '@/constants/theme';
 import { isSameDrawing, newSketch, sketchAfter } from '@/lib/sketch';
 import { useSaveAvatar } from '@/queries/rewards';
 import { useUser } from '@/stores/session';
@@ -37,10 +37,11 @@ export function EditorScreen(): ReactElement {
     <DetailPage
       backTo="/me"
       actions={
-        <>
+        <View style={styles.tools}>
           {TOOLS.map(({ tool, ...button }) => (
             <RoundButton
               key={tool}
+              flat
               {...button}
               role="radio"
               aria-checked={tool === sketch.tool}
@@ -49,6 +50,7 @@ export function EditorScreen(): ReactElement {
             />
           ))}
           <RoundButton
+            flat
             icon="arrow-undo"
             label="Undo"
             disabled={sketch.earlier.length === 0}
@@ -57,7 +59,7 @@ export function EditorScreen(): ReactElement {
           <View accessible role="img" aria-label="Preview">
             <PixelAvatar avatar={drawing} size={48} />
           </View>
-        </>
+        </View>
       }
       footer={
         <PillButton
@@ -92,4 +94,13 @@ export function EditorScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ easel: { gap: space.md } });
+const styles = StyleSheet.create({
+  tools: {
+    ...layout.row,
+    padding: space.xs,
+    marginTop: -space.xs,
+    borderRadius: corner.lg,
+    backgroundColor: colour.panel,
+  },
+  easel: { gap: space.md },
+});

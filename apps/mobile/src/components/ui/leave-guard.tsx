@@ -1,8 +1,8 @@
-import { useNavigation, type Href } from 'expo-router';
+import { useIsFocused, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
-import { warnBeforeClosing } from '@/lib/closing-warning';
 import { goBack } from '@/lib/go-back';
+import { holdPage } from '@/lib/hold-page';
 import { ConfirmDialog } from './confirm-dialog';
 
 interface Props {
@@ -18,12 +18,13 @@ interface Props {
 export function LeaveGuard({ work, changed, saved, backTo }: Props): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const atRisk = changed && !saved;
-  usePreventRemove(atRisk, ({ data }) => setLeaving(data.action));
-  useEffect(() => (atRisk ? warnBeforeClosing() : undefined), [atRisk]);
+  const isFocused = useIsFocused();
+  usePreventRemove(changed && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
-    if (saved && navigation.isFocused()) goBack(backTo);
-  }, [saved, backTo, navigation]);
+    if (!isFocused) return;
+    if (saved) goBack(backTo);
+    else if (changed) return holdPage(() => goBack(backTo));
+  }, [isFocused, saved, changed, backTo]);
 
   return (
     <ConfirmDialog

@@ -18,6 +18,7 @@ export default [
   `create index fixes_by_user on place_fixes (user_id, created_at)`,
   `create index fixes_by_place on place_fixes (place_id)`,
   `create index fixes_by_reviewer on place_fixes (reviewer_id)`,
+  `create index places_by_latitude on places (lat)`,
   `create index fixes_to_review on place_fixes (created_at) where status = 'pending'`,
 
   // An approved scan can still be voided, so a scan has at most one of each decision.
