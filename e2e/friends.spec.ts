@@ -35,7 +35,6 @@ test('strangers become friends by handle, and one plans with the other in two ta
     const { plans } = (await bilal.get('/plans')).body;
     expect(plans).toHaveLength(1);
     expect(Date.parse(plans[0].startAt) - server.clock.now()).toBeGreaterThan(29 * MINUTE);
-    await expect(b.getByText('You’re invited')).toBeVisible();
 
     await a.getByRole('button', { name: 'Undo' }).click();
     await expect(a.getByText('No plans yet')).toBeVisible();
@@ -58,6 +57,10 @@ test('strangers become friends by handle, and one plans with the other in two ta
     await b.getByRole('button', { name: 'Can’t' }).click();
     await expect(b.getByText('No plans yet')).toBeVisible();
     await expect(a.getByText('Not coming')).toBeVisible();
+    await a.getByRole('button', { name: 'Invite', exact: true }).click();
+    await a.getByRole('checkbox', { name: 'Bilal' }).click();
+    await a.getByRole('button', { name: 'Send invitations' }).click();
+    await expect(b.getByText('You’re invited')).toBeVisible();
   });
 
   await passTime(11 * HOUR);

@@ -95,10 +95,10 @@ test('acceptance 9: two people come within 75 m, both show as arrived, and both 
   await a.getByRole('checkbox', { name: 'Bilal' }).click();
   await expectAccessible(a);
   await a.getByRole('dialog').getByRole('button', { name: 'Make plan' }).click();
+  await button(b, 'Open').click();
   await expect(button(a, '“I’m here” opens at 19:15')).toBeDisabled();
   await button(a, 'Share').click();
   await expect(button(a, 'Share')).toBeHidden();
-  await button(b, 'Open').click();
   await button(b, 'Going').click();
   await expect(button(a, 'Bilal Going')).toBeVisible();
   await button(b, 'Back').click();
