@@ -1,11 +1,12 @@
 import type { Category, City, LatLng } from '@crowd/core';
+import { distance as editDistance } from 'fastest-levenshtein';
 import { setImmediate } from 'node:timers/promises';
 import { GEOGRAPHY, type Area } from '../geography';
 import { compareText, squash, wordsOf } from '../text';
 import { matchWords, type Found } from './match-words';
 import { TermIndex } from './term-index';
 
-const MAX_NAMES = 30;
+const MAX_NAMES = 50;
 /** Room for every branch of the largest chain, since only the app knows which is nearest. */
 const MAX_PLACES = 400;
 const MAX_AREAS = 5;
@@ -14,8 +15,11 @@ const PLACES_BETWEEN_PAUSES = 500;
 const MAX_QUERY_WORDS = 8;
 /** A word found in the name beats the same word found in the area, branch or category. */
 const BESIDE_THE_NAME = 1;
-/** Typing a whole name puts it ahead of longer names that hold it. */
-const WHOLE_NAME_BONUS = 3;
+/** Typing a whole name, even with a slip, puts it ahead of longer names that hold it. */
+const WHOLE_NAME_BONUS = 4;
+
+/** Anything shorter, one slip from a name, is as likely the start of another. */
+const LETTERS_FOR_A_SLIP = 8;
 
 const CATEGORY_WORDS: Record<Category, string> = {
   gym: 'gym gyms fitness',
@@ -35,7 +39,7 @@ export interface Searchable {
 }
 
 export interface SearchResult<Place> {
-  /** Best first. Branches that match equally share a rank. */
+  /** Best first. Places that match equally, such as branches, share a rank. */
   places: { place: Place; rank: number }[];
   areas: ({ name: string } & LatLng)[];
 }
@@ -69,7 +73,7 @@ export class PlaceSearch<Place extends Searchable> {
     places: Place[],
   ): Promise<PlaceSearch<Place>> {
     const search = new PlaceSearch<Place>();
-    const { areas } = GEOGRAPHY[city];
+    const { areas, otherNames: citySpellings } = GEOGRAPHY[city];
     for (const area of areas) {
       for (const name of [area.name, ...area.otherNames])
         search.areas.addPhrase(wordsOf(name), area);
@@ -127,17 +131,20 @@ export class PlaceSearch<Place extends Searchable> {
     const matches = [...matchWords(words, (typed) => this.placesFor(typed))];
     const whole = matches.filter(([, match]) => match.isWhole);
     const typed = words.join('');
+    const slips = typed.length >= LETTERS_FOR_A_SLIP ? 1 : 0;
+    const isWholeName = (name: string): boolean =>
+      Math.abs(name.length - typed.length) <= slips && editDistance(name, typed) <= slips;
     const tiers = new Map<string, { cost: number; name: string; places: Place[] }>();
     for (const [{ place, squashedName: name, squashedNames }, match] of whole.length > 0
       ? whole
       : matches) {
-      const cost = match.cost - (squashedNames.includes(typed) ? WHOLE_NAME_BONUS : 0);
+      const cost = match.cost - (squashedNames.some(isWholeName) ? WHOLE_NAME_BONUS : 0);
       const tier = tiers.get(`${cost} ${name}`);
       if (tier) tier.places.push(place);
       else tiers.set(`${cost} ${name}`, { cost, name, places: [place] });
     }
     const isConfirmed = (name: string): number => Number(this.confirmedNames.has(name));
-    return [...tiers.values()]
+    const best = [...tiers.values()]
       .sort(
         (a, b) =>
           a.cost - b.cost ||
@@ -146,8 +153,10 @@ export class PlaceSearch<Place extends Searchable> {
           a.name.length - b.name.length ||
           compareText(a.name, b.name),
       )
-      .slice(0, MAX_NAMES)
-      .flatMap(({ places }, rank) => places.map((place) => ({ place, rank })))
+      .slice(0, MAX_NAMES);
+    const costs = [...new Set(best.map(({ cost }) => cost))];
+    return best
+      .flatMap(({ cost, places }) => places.map((place) => ({ place, rank: costs.indexOf(cost) })))
       .slice(0, MAX_PLACES);
   }
 
