@@ -6,10 +6,12 @@ import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { buildWebCounter } from './build-web-counter';
+import { tuneWebBuild } from './tune-web-build';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const APP = join(ROOT, 'apps/mobile');
 const DIST = join(APP, 'dist');
+const BASE_URL = '/app';
 const STAMP = '.inputs-hash';
 
 const INPUTS = [
@@ -24,6 +26,7 @@ const INPUTS = [
   'package-lock.json',
   'scripts/build-web.ts',
   'scripts/build-web-counter.ts',
+  'scripts/tune-web-build.ts',
 ];
 const TEST_ONLY = /\.test\.tsx?$|[\\/]testing$/;
 
@@ -60,7 +63,7 @@ function exportTo(folder: string): boolean {
         CI: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        WEB_BASE_URL: '/app',
+        WEB_BASE_URL: BASE_URL,
         // This build talks to whichever server serves it.
         SERVER_URL: '',
       },
@@ -78,6 +81,7 @@ async function build(hash: string): Promise<void> {
   const fresh = join(scratch, 'fresh');
   if (exportTo(fresh)) {
     await buildWebCounter(APP, join(fresh, 'counter'));
+    await tuneWebBuild(fresh, BASE_URL);
     fs.writeFileSync(join(fresh, STAMP), hash);
     if (fs.existsSync(DIST)) fs.renameSync(DIST, join(scratch, 'old'));
     fs.renameSync(fresh, DIST);

@@ -1,4 +1,4 @@
-import { utc } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
@@ -10,6 +10,9 @@ export const DAY = 24 * HOUR;
 
 // A fixed offset, as India has no summer time and Hermes may refuse "Asia/Kolkata" (hermes#1100).
 const IST_OFFSET = 5 * HOUR + 30 * MINUTE;
+
+// The full UTCDate builds three Intl formats on import, which holds up the app's launch.
+const utc = (value: Date | number | string): Date => new UTCDateMini(value);
 
 /** A night out belongs to the day it started on, until this hour. */
 export const NIGHT_ENDS_HOUR = 6;
