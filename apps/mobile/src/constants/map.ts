@@ -32,6 +32,7 @@ export const mapColour = {
   tileEdge: '#5A5A64',
   heads: '#FDE7D0',
   user: '#3B82F6',
+  userHalo: '#1D3560',
   pins: {
     quiet: inks('quiet', '#29A578', '#1E6E52'),
     filling: inks('filling', '#C4951C', '#7A5E16'),

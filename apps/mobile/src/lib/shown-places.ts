@@ -19,8 +19,8 @@ export function isLive(place: PlaceSummary, now: number): place is LivePlace {
  */
 export function lastAgeing(places: readonly PlaceSummary[], now: number): number {
   let latest = 0;
-  for (const { level, lastCountAt } of places) {
-    if (level === 'unknown' || lastCountAt === null) continue;
+  for (const { lastCountAt } of places) {
+    if (lastCountAt === null) continue;
     const countedAt = Date.parse(lastCountAt);
     if (countedAt + LEVEL_LIFETIME <= now) latest = Math.max(latest, countedAt + LEVEL_LIFETIME);
     else if (countedAt + RECENT_WINDOW <= now) latest = Math.max(latest, countedAt + RECENT_WINDOW);

@@ -27,6 +27,11 @@ export function useNow(): number {
   return useClock();
 }
 
+/** Something worked out from the server's time; it renders again only when that changes. */
+export function useFromNow<T>(derive: (now: number) => T): T {
+  return useClock(derive);
+}
+
 export function noteServerTime(serverTime: number): void {
   if (Number.isNaN(serverTime) || Math.abs(serverTime - serverNow()) < NOTABLE_DRIFT) return;
   offset = serverTime - Date.now();

@@ -2,7 +2,7 @@ import type { City } from '@crowd/core';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { uncoveredSize } from '@/components/map/map-props';
+import { uncoveredSize, type MapFrame } from '@/components/map/map-props';
 import { layout } from '@/constants/theme';
 import { useDockSpace } from '@/hooks/use-dock-space';
 import { DISTRICT_ZOOM, project } from '@/lib/map/camera';
@@ -27,6 +27,19 @@ export function ExploreScreen(): ReactElement {
   return <CityScreen key={city} city={city} />;
 }
 
+function useLayout(
+  headerHeight: number,
+  stop: Stop,
+): { frame: MapFrame; heights: Record<Stop, number> } {
+  const { width, height } = useWindowDimensions();
+  const top = useSafeAreaInsets().top + headerHeight;
+  const dockSpace = useDockSpace();
+  const heights = sheetHeights(height - top, dockSpace);
+  // Under the full list the map keeps its half, so that it is the same when it comes back.
+  const bottom = stop === 'low' ? heights.low : heights.half;
+  return { heights, frame: { width, height, top, bottom } };
+}
+
 function CityScreen({ city }: { city: City }): ReactElement {
   const query = useCityPlaces(city);
   const { position } = usePosition();
@@ -37,25 +50,24 @@ function CityScreen({ city }: { city: City }): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const [stop, setStop] = useState<Stop>('half');
   const [headerHeight, setHeaderHeight] = useState(LEAST_HEADER_HEIGHT);
-  const { width, height } = useWindowDimensions();
-  const top = useSafeAreaInsets().top + headerHeight;
-  const heights = sheetHeights(height - top, useDockSpace());
-  const frame = { width, height, top, bottom: heights[stop === 'low' ? 'low' : 'half'] };
+  const { frame, heights } = useLayout(headerHeight, stop);
   const aim = useMapAim(explored, uncoveredSize({ ...frame, bottom: heights.half }));
   // At launch the list is painted first, and the map a moment later.
-  const hasMap = useDeferredValue(true, false);
+  const hasMap = useDeferredValue(!query.isPending, false);
   const isSearching = typed !== null;
 
   return (
     <View style={layout.screen}>
       {hasMap && <MapStage explored={explored} frame={frame} aim={aim} />}
       <ExploreHeader city={city} typed={typed} onType={setTyped} onHeight={setHeaderHeight} />
-      {!isSearching && <CityOffer city={city} position={position} top={top} />}
+      {!isSearching && <CityOffer city={city} position={position} top={frame.top} />}
       <ListSheet
         heights={heights}
         stop={isSearching ? 'full' : stop}
         onStop={setStop}
-        above={!isSearching && stop !== 'full' && <MapControls aim={aim} explored={explored} />}
+        above={
+          !isSearching && stop !== 'full' && <MapControls aim={aim} origin={explored.origin} />
+        }
         summary={!isSearching && <ListSummary explored={explored} query={query} />}
         toolbar={!isSearching && <FilterBar />}
       >

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     marginRight: space.md,
     paddingHorizontal: 6,
     borderRadius: corner.sm,
-    backgroundColor: colour.frost,
+    backgroundColor: colour.sunken,
     pointerEvents: 'none',
   },
   sheet: {

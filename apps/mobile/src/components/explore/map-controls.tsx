@@ -5,28 +5,22 @@ import { remedyFor } from '@/components/place/scan-remedies';
 import { RoundButton } from '@/components/ui/round-button';
 import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
+import type { Origin } from '@/lib/origin';
 import { POSITION_MESSAGES } from '@/lib/position-problems';
 import { askForLocation, usePosition } from '@/stores/position';
 import { viewCity } from '@/stores/viewing';
-import type { ExploredCity } from './use-explored-city';
 import type { MapAim } from './use-map-aim';
 
 /** On a shorter screen, in points, a column of buttons would be as tall as the map. */
 const ROOM_FOR_A_COLUMN = 700;
 
-export function MapControls({
-  aim,
-  explored,
-}: {
-  aim: MapAim;
-  explored: ExploredCity;
-}): ReactElement {
+export function MapControls({ aim, origin }: { aim: MapAim; origin: Origin }): ReactElement {
   const { position, problem } = usePosition();
   const isShort = useWindowDimensions().height < ROOM_FOR_A_COLUMN;
 
   const findMe = (): void => {
     aim.goHome();
-    if (explored.origin.isUser) return;
+    if (origin.isUser) return;
     const here = position && cityAt(position);
     if (here) viewCity(here);
     else if (position) showToast('You are outside this city, so the map shows its centre.');
@@ -39,7 +33,7 @@ export function MapControls({
       <RoundButton icon="add" label="Zoom in" onPress={() => aim.zoomBy(1)} />
       <RoundButton icon="remove" label="Zoom out" onPress={() => aim.zoomBy(-1)} />
       <RoundButton
-        icon={explored.origin.isUser ? 'navigate' : 'navigate-outline'}
+        icon={origin.isUser ? 'navigate' : 'navigate-outline'}
         label="Show where I am"
         onPress={findMe}
       />

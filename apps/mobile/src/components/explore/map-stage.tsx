@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CityMap } from '@/components/map/city-map';
 import { uncoveredSize, type MapFrame } from '@/components/map/map-props';
@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { space } from '@/constants/theme';
 import { boundsSeen, cameraFitting, DISTRICT_ZOOM, isWithin, MAX_ZOOM } from '@/lib/map/camera';
 import { clustersIn } from '@/lib/map/clusters';
-import { pinFor, type Pin } from '@/lib/map/pins';
+import { pinsFor, type Pin } from '@/lib/map/pins';
 import { pick } from '@/lib/shown-places';
 import { openPlace } from './open-place';
 import { PlaceRow } from './place-row';
@@ -32,8 +32,12 @@ export function MapStage({ explored, frame, aim }: Props): ReactElement {
   /** The ids of the places in the building that was tapped. */
   const [building, setBuilding] = useState<string[] | null>(null);
   const size = uncoveredSize(frame);
-  const clusters = clustersIn(points, shown, boundsSeen(camera, size, PIN_MARGIN), camera.zoom);
-  const pins = clusters.map((cluster) => pinFor(cluster, places, agedAt));
+  const clusters = useMemo(
+    () =>
+      clustersIn(points, shown, boundsSeen(camera, uncoveredSize(frame), PIN_MARGIN), camera.zoom),
+    [points, shown, camera, frame],
+  );
+  const pins = pinsFor(clusters, places, camera.zoom, agedAt);
   const inView = boundsSeen(camera, size);
   const isBlank = shown.length > 0 && !clusters.some((cluster) => isWithin(cluster, inView));
 

@@ -1,10 +1,11 @@
 import type { City, LatLng, PlaceSummary } from '@crowd/core';
+import { useMemo } from 'react';
 import type { CityList } from '@/lib/city-list';
 import { project, type Point } from '@/lib/map/camera';
 import { nearestFirst } from '@/lib/nearest';
 import { originIn, type Origin } from '@/lib/origin';
 import { lastAgeing, liveAmong, ofCategories } from '@/lib/shown-places';
-import { useNow } from '@/stores/clock';
+import { useFromNow } from '@/stores/clock';
 import { useFilters } from '@/stores/filters';
 
 const NO_PLACES: PlaceSummary[] = [];
@@ -24,6 +25,12 @@ export interface ExploredCity {
   agedAt: number;
 }
 
+/** Renders again only when a level ages, not at each tick of the clock. */
+function useAgedAt(places: readonly PlaceSummary[]): number {
+  const counted = useMemo(() => places.filter(({ level }) => level !== 'unknown'), [places]);
+  return useFromNow((now) => lastAgeing(counted, now));
+}
+
 export function useExploredCity(
   city: City,
   list: CityList | undefined,
@@ -33,13 +40,17 @@ export function useExploredCity(
   const roster = list?.roster ?? NO_PLACES;
   const categories = useFilters((filters) => filters.categories);
   const liveOnly = useFilters((filters) => filters.liveOnly);
-  const origin = originIn(city, position);
-  const agedAt = lastAgeing(places, useNow());
+  const agedAt = useAgedAt(places);
 
-  const points = roster.map(project);
-  const order = nearestFirst(roster, origin);
-  const chosen = ofCategories(roster, order, categories);
-  const live = liveAmong(places, chosen, agedAt);
+  // The compiler leaves these unmemoised, and each is a pass over the whole city.
+  const origin = useMemo(() => originIn(city, position), [city, position]);
+  const points = useMemo(() => roster.map(project), [roster]);
+  const order = useMemo(() => nearestFirst(roster, origin), [roster, origin]);
+  const chosen = useMemo(
+    () => ofCategories(roster, order, categories),
+    [roster, order, categories],
+  );
+  const live = useMemo(() => liveAmong(places, chosen, agedAt), [places, chosen, agedAt]);
   const shown = liveOnly ? live : chosen;
   return { city, origin, places, points, order, shown, liveCount: live.length, agedAt };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { cameraAround, clampZoom, project, type Camera, type Size } from '@/lib/map/camera';
 import { pick } from '@/lib/shown-places';
 import type { ExploredCity } from './use-explored-city';
@@ -19,18 +19,12 @@ export interface MapAim {
   noteCamera: (camera: Camera) => void;
 }
 
-/** Takes numbers, so that the camera is the same object for as long as they are the same. */
-function useCamera(x: number, y: number, zoom: number): Camera {
-  const [camera, setCamera] = useState({ x, y, zoom });
-  if (camera.x !== x || camera.y !== y || camera.zoom !== zoom) setCamera({ x, y, zoom });
-  return camera;
-}
-
 /** Where the map is asked to look. */
 export function useMapAim({ origin, points, order }: ExploredCity, size: Size): MapAim {
   const neighbours = pick(points, order.slice(0, NEIGHBOURS));
   const { x, y, zoom } = cameraAround(project(origin), neighbours, size);
-  const home = useCamera(x, y, zoom);
+  // A map flies to each new object, so this stays the same one while it means the same.
+  const home = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
   const [aim, setAim] = useState<Camera | 'home' | null>('home');
   const destination = aim === 'home' ? home : aim;
   const seen = useRef(home);

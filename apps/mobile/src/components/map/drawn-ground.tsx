@@ -5,15 +5,15 @@ import { mapColour } from '@/constants/map';
 import { boundsSeen } from '@/lib/map/camera';
 import { SHAPE_ZOOM, shapesOf } from '@/lib/map/city-shapes';
 import { densityIn } from '@/lib/map/density';
-import type { Ring } from '@/lib/map/rings';
+import { ringsAround } from '@/lib/map/rings';
 import { uncoveredSize, type MapProps } from './map-props';
 
 /** Drawn beyond the uncovered part, in points: under the title, and ready for a pan. */
 const MARGIN = 190;
 
-type Props = Pick<MapProps, 'city' | 'camera' | 'frame' | 'points'> & { rings: Ring[] };
+type Props = Pick<MapProps, 'city' | 'camera' | 'frame' | 'points' | 'userAt'>;
 
-export function DrawnGround({ city, camera, frame, points, rings }: Props): ReactElement {
+export function DrawnGround({ city, camera, frame, points, userAt }: Props): ReactElement {
   const { origin, outline, borders } = shapesOf(city);
   const scale = 2 ** camera.zoom;
   const bounds = boundsSeen(camera, uncoveredSize(frame), MARGIN);
@@ -26,6 +26,7 @@ export function DrawnGround({ city, camera, frame, points, rings }: Props): Reac
   const fromShapes = `translate(${-left} ${-top}) scale(${shapeScale})`;
 
   const { pitch, corner, shades } = densityIn(points, bounds, camera.zoom);
+  const rings = ringsAround(userAt, camera);
   const step = pitch * scale;
   const cornerX = (corner.x - origin.x) * scale - left;
   const cornerY = (corner.y - origin.y) * scale - top;

@@ -52,7 +52,7 @@ export function DrawnMap(props: MapProps): ReactElement {
     top: Math.round((point.y - origin.y) * 2 ** camera.zoom),
   });
   const user = userAt && project(userAt);
-  const rings = user ? ringsAround(user, camera) : [];
+  const rings = ringsAround(userAt, camera);
   const labels = labelsFor(
     { areas, pins, rings, user },
     boundsSeen(camera, uncovered),
@@ -65,7 +65,7 @@ export function DrawnMap(props: MapProps): ReactElement {
         <Animated.View style={[styles.point, { left: focusX }, centring]}>
           <Animated.View style={[styles.point, following]}>
             <View style={[styles.point, laidOut]}>
-              <DrawnGround {...{ city, camera, frame, points, rings }} />
+              <DrawnGround {...{ city, camera, frame, points, userAt }} />
               {labels.map(({ key, at, ...label }) => (
                 <DrawnLabel key={key} {...label} {...spot(at)} />
               ))}
@@ -76,6 +76,7 @@ export function DrawnMap(props: MapProps): ReactElement {
                   art={pin.art}
                   label={pin.label}
                   level={pin.level}
+                  layer={pin.layer}
                   {...spot(pin)}
                 />
               ))}

@@ -10,12 +10,13 @@ interface Props {
   art: PinArt;
   label: string;
   level?: KnownLevel | null;
+  layer?: number;
   left: number;
   top: number;
 }
 
 /** The map finds the pin under a tap; the list is the way in by keyboard. */
-export function DrawnPin({ art, label, level, left, top }: Props): ReactElement {
+export function DrawnPin({ art, label, level, layer, left, top }: Props): ReactElement {
   const [x, y, width, height] = art.frame;
   const glow = level && { boxShadow: `0 0 26px 16px ${LEVEL_LOOKS[level].colour}59` };
   return (
@@ -23,12 +24,12 @@ export function DrawnPin({ art, label, level, left, top }: Props): ReactElement 
       accessible
       role="img"
       aria-label={label}
-      style={[styles.pin, { left: left + x, top: top + y, width, height, zIndex: level ? 2 : 1 }]}
+      style={[styles.pin, { left: left + x, top: top + y, width, height, zIndex: layer }]}
     >
       {glow && <View style={[styles.glow, { left: -x - 8, top: -y - 24 }, glow]} />}
       <Svg width={width} height={height} viewBox={art.frame.join(' ')} style={styles.pin}>
-        {art.layers.map(([fill, rects], layer) => (
-          <Path key={layer} d={pathOf(rects)} fill={fill} />
+        {art.layers.map(([fill, rects], index) => (
+          <Path key={index} d={pathOf(rects)} fill={fill} />
         ))}
       </Svg>
     </View>

@@ -17,7 +17,7 @@ export function DrawnScale(props: Pick<MapProps, 'city' | 'camera' | 'frame'>): 
   const centre = unproject(camera);
   const area = camera.zoom > DISTRICT_ZOOM && cityAt(centre) === city && areaAt(city, centre);
   return (
-    <View aria-hidden style={[styles.scale, { bottom: frame.bottom + space.sm }]}>
+    <View aria-hidden style={[styles.scale, { bottom: frame.bottom + space.xs }]}>
       {area && (
         <AppText size="label" allowFontScaling={false}>
           {area}
@@ -32,6 +32,13 @@ export function DrawnScale(props: Pick<MapProps, 'city' | 'camera' | 'frame'>): 
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
+  scale: {
+    position: 'absolute',
+    left: space.md,
+    padding: space.xs,
+    borderRadius: 6,
+    backgroundColor: colour.frost,
+    pointerEvents: 'none',
+  },
   bar: { height: 4, borderWidth: 1, borderTopWidth: 0, borderColor: colour.muted },
 });

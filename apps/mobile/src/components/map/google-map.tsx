@@ -85,7 +85,7 @@ export function GoogleMap(props: MapProps): ReactElement {
           {...unproject(pin)}
           art={pin.art}
           label={pin.label}
-          layer={pin.level ? 2 : 1}
+          layer={pin.layer}
           onPress={() => onPinPress(pin)}
         />
       ))}

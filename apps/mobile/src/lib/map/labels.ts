@@ -13,7 +13,11 @@ const WIDEST_NAME = 124;
 /** Generous for the typeface: text cannot be measured before it is drawn. */
 const LETTER_WIDTH = { district: 10.5, area: 7.2, ring: 7, place: 7, live: 7.4 };
 /** Where an area's name may move, in screen points, to clear a pin. */
-const NUDGES = [0, 26, -26, 46, -50];
+const NUDGES = [0, 24, -24, 46, -50];
+/** Moved further than this on the plane, about 2.5 km, it would name the wrong area. */
+const FURTHEST_NUDGE = 0.017;
+/** The foot of the map, where the credit and the scale are, in screen points. */
+const CREDIT_ROOM = 42;
 
 export interface Label {
   key: string;
@@ -43,6 +47,7 @@ export function labelsFor(
   zoom: number,
 ): Label[] {
   const scale = 2 ** zoom;
+  const nudges = NUDGES.filter((by) => Math.abs(by) <= Math.max(24, FURTHEST_NUDGE * scale));
   const labels: Label[] = [];
   const marks = user ? [...pins, { ...user, art: USER_ART }] : pins;
   const taken = marks.map(({ x, y, art: { frame } }): Rect => {
@@ -59,7 +64,8 @@ export function labelsFor(
     const natural = text.length * LETTER_WIDTH[kind] + 10;
     const width = kind === 'place' || kind === 'live' ? Math.min(WIDEST_NAME, natural) : natural;
     const rect: Rect = [at.x * scale - width / 2, at.y * scale + drop, width, LABEL_HEIGHT];
-    if (taken.some((other) => overlaps(rect, other))) return false;
+    const isClear = rect[1] > bounds.top * scale && rect[1] < bounds.bottom * scale - CREDIT_ROOM;
+    if (!isClear || taken.some((other) => overlaps(rect, other))) return false;
     taken.push(rect);
     labels.push({ key, text, kind, width, drop, at });
     return true;
@@ -75,7 +81,7 @@ export function labelsFor(
       if (isMain !== (kind === 'district')) continue;
       spots
         .filter((spot) => isWithin(spot, bounds))
-        .some((spot) => NUDGES.some((by) => place(name, name, kind, spot, by - LABEL_HEIGHT / 2)));
+        .some((spot) => nudges.some((by) => place(name, name, kind, spot, by - LABEL_HEIGHT / 2)));
     }
   };
 

@@ -5,6 +5,7 @@ import { colour } from '@/constants/theme';
 import { boundsAround } from './camera';
 import {
   box,
+  disc,
   grown,
   icon,
   ICON_SIZE,
@@ -142,8 +143,10 @@ function framed(key: string, drawn: Layer[]): PinArt {
 }
 
 export const USER_ART = framed('user', [
-  [colour.action, box([-9, -9, 18, 18])],
-  [mapColour.user, box([-6, -6, 12, 12])],
+  // Wide enough to show around a pin that stands on it.
+  [mapColour.userHalo, disc(20)],
+  [colour.action, disc(10)],
+  [mapColour.user, disc(6)],
 ]);
 
 const MOST_KEPT = 2000;

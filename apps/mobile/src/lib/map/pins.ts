@@ -3,8 +3,11 @@ import { TAP_SIZE } from '@/constants/theme';
 import { describePlace } from '../place-words';
 import { isLive, type LivePlace } from '../shown-places';
 import type { Point } from './camera';
-import type { Cluster } from './clusters';
+import { PIN_ROOM, type Cluster } from './clusters';
 import { artFor, type PinArt, type PinLook } from './pin-art';
+import { grown } from './pixel-shapes';
+
+const [GREY_LAYER, CROWD_LAYER, LIVE_LAYER] = [1, 2, 3];
 
 /** What either map draws for one place or one group of them. */
 export interface Pin extends Cluster {
@@ -17,6 +20,8 @@ export interface Pin extends Cluster {
   name: string | null;
   /** Null for a grey pin. */
   level: KnownLevel | null;
+  /** Higher is drawn on top: live over grey, and a party's crowd under other live pins. */
+  layer: number;
 }
 
 function lookOf(first: PlaceSummary, size: number, live: LivePlace[], now: number): PinLook {
@@ -34,7 +39,7 @@ function lookOf(first: PlaceSummary, size: number, live: LivePlace[], now: numbe
 }
 
 /** A group wears its latest count, so a live place is never lost among grey ones. */
-export function pinFor(cluster: Cluster, places: readonly PlaceSummary[], now: number): Pin {
+function pinFor(cluster: Cluster, places: readonly PlaceSummary[], now: number): Pin {
   const { members } = cluster;
   let firstIndex = Infinity;
   const live: LivePlace[] = [];
@@ -53,14 +58,42 @@ export function pinFor(cluster: Cluster, places: readonly PlaceSummary[], now: n
   const shown = lead ?? (members.length === 1 ? first : null);
   const group = members.length > 1 && `${members.length} places around ${first.area}`;
   const label = [group, group && lead && `${live.length} live`, shown && describePlace(shown, now)];
+  const look = lookOf(first, members.length, live, now);
   return {
     ...cluster,
+    layer: look.kind !== 'live' ? GREY_LAYER : look.figures > 0 ? CROWD_LAYER : LIVE_LAYER,
     id: first.id,
-    art: artFor(lookOf(first, members.length, live, now)),
+    art: artFor(look),
     label: label.filter(Boolean).join(', '),
     name: shown?.name ?? null,
     level: lead?.level ?? null,
   };
+}
+
+function covers(crowd: Pin, { x, y }: Point, zoom: number): boolean {
+  const [left, top, width] = grown(crowd.art.frame, PIN_ROOM.height / 4);
+  const across = (x - crowd.x) * 2 ** zoom;
+  const down = (y - crowd.y) * 2 ** zoom;
+  return across > left && across < left + width && down > top && down < 0;
+}
+
+/** A pin for each cluster, except that grey ones hidden by a party's crowd join that party's. */
+export function pinsFor(
+  clusters: readonly Cluster[],
+  places: readonly PlaceSummary[],
+  zoom: number,
+  now: number,
+): Pin[] {
+  let pins = clusters.map((cluster) => pinFor(cluster, places, now));
+  for (const crowd of pins.filter(({ layer }) => layer === CROWD_LAYER)) {
+    const hidden = pins.filter((pin) => pin.layer === GREY_LAYER && covers(crowd, pin, zoom));
+    if (hidden.length === 0) continue;
+    const members = [crowd, ...hidden].flatMap((pin) => pin.members);
+    pins = pins
+      .filter((pin) => !hidden.includes(pin))
+      .map((pin) => (pin === crowd ? pinFor({ ...crowd, members }, places, now) : pin));
+  }
+  return pins;
 }
 
 /** The pin under a finger. A small pin answers for a thumb's width around it. */

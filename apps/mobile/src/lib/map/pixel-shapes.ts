@@ -66,6 +66,15 @@ export function box([x, y, width, height]: Rect): Rect[] {
   });
 }
 
+/** A circle around 0, 0, row by row. */
+export function disc(radius: number): Rect[] {
+  return Array.from({ length: (2 * radius) / PIXEL }, (_, row) => {
+    const y = row * PIXEL - radius;
+    const half = Math.round(Math.sqrt(radius ** 2 - (y + PIXEL / 2) ** 2) / PIXEL) * PIXEL;
+    return [-half, y, 2 * half, PIXEL];
+  });
+}
+
 export function grown([x, y, width, height]: Rect, by: number): Rect {
   return [x - by, y - by, width + 2 * by, height + 2 * by];
 }

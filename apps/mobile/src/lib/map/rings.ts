@@ -1,10 +1,9 @@
-import { SCAN_RADIUS_METRES, WALKING_DISTANCE_METRES } from '@crowd/core';
-import { describeDistance } from '../distance';
-import { metresPerPoint, type Camera, type Point } from './camera';
+import { SCAN_RADIUS_METRES, WALKING_DISTANCE_METRES, type LatLng } from '@crowd/core';
+import { metresPerPoint, project, type Camera, type Point } from './camera';
 
 const RINGS = [
   { metres: SCAN_RADIUS_METRES, text: 'Scan range' },
-  { metres: WALKING_DISTANCE_METRES, text: describeDistance(WALKING_DISTANCE_METRES) },
+  { metres: WALKING_DISTANCE_METRES, text: '15 min walk' },
 ];
 /** A ring smaller than this, in screen points, would only smudge the user's mark. */
 const LEAST_RADIUS = 28;
@@ -15,9 +14,10 @@ export interface Ring extends Point {
   text: string;
 }
 
-export function ringsAround(user: Point, camera: Camera): Ring[] {
+export function ringsAround(user: LatLng | null, camera: Camera): Ring[] {
+  if (!user) return [];
   return RINGS.map(({ metres, text }) => ({
-    ...user,
+    ...project(user),
     text,
     radius: metres / metresPerPoint(camera),
   })).filter(({ radius }) => radius >= LEAST_RADIUS);
