@@ -3,8 +3,10 @@ const SHIPPED_UNCOMPILED = [
   '@react-native',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   'standard-navigation',
+  'd3-delaunay',
+  'delaunator',
+  'robust-predicates',
 ];
 
 module.exports = {
