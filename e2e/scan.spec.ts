@@ -137,7 +137,10 @@ test('a counter that fails to load says so, and a dark room is never a count of 
   await expectAccessible(page);
 });
 
-test('a denied camera gets the reason and the way to settings', async ({ server, phone }) => {
+test('a denied camera gets the reason and the way to settings, and counts once allowed', async ({
+  server,
+  phone,
+}) => {
   const [user, place] = [await server.signUp(), await server.addPlace()];
   const page = await phone({ as: user, at: place, camera: false, path: `place/${place.id}` });
   await expect(page.getByText('The camera is off for this app.')).toBeVisible();
@@ -152,5 +155,10 @@ test('a denied camera gets the reason and the way to settings', async ({ server,
 
   await page.context().grantPermissions(['camera']);
   await button(page, 'Start again').click();
+  await expect(page.getByText('Count settled')).toBeVisible();
+
+  // This time the counter is ready before the camera's first frame.
+  await button(page, '1 more').click();
+  await button(page, 'Count again').click();
   await expect(page.getByText('Count settled')).toBeVisible();
 });

@@ -49,7 +49,9 @@ export function startWebFeed(container: HTMLElement, { report, onShape }: Listen
       const rest = new Promise((resolve) => setTimeout(resolve, MIN_FRAME_GAP));
       await nextVideoFrame(video);
       const timeMs = Date.now();
-      const picture = await createImageBitmap(video);
+      // Chromium announces a camera's first frame before it can copy it.
+      const picture = await createImageBitmap(video).catch(() => null);
+      if (!picture) continue;
       if (!running) return picture.close();
       reply = await counter.observe(picture);
       if (reply.type === 'observed')
