@@ -1,10 +1,10 @@
 import { fillPatch, paintLine, toggleAccessory, type Accessory, type Cell } from '@crowd/core';
 import type { Drawing } from './avatar-paths';
 
-export type Tool = 'pen' | 'fill';
+type Tool = 'pen' | 'fill';
 
 /** The pixel editor's state. One stroke, fill or change of accessory is one step of undo. */
-export interface Sketch {
+interface Sketch {
   drawing: Drawing;
   earlier: Drawing[];
   tool: Tool;

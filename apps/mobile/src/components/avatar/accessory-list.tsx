@@ -39,7 +39,7 @@ function AccessoryRow(props: Props & { accessory: Accessory }): ReactElement {
       disabled={locked}
       leading={<PixelAvatar size={48} avatar={{ pixels: drawing.pixels, accessories: [id] }} />}
       title={name}
-      detail={locked ? `Unlocks at ${xpRequired} XP, ${xpRequired - xp} to go` : 'Unlocked'}
+      detail={locked ? `Unlocks at ${xpRequired} XP` : 'Unlocked'}
       trailing={<Icon name={mark} size={24} tint={worn ? colour.action : colour.muted} />}
       onPress={() => props.onToggle(accessory)}
     />

@@ -44,7 +44,6 @@ function Rows({ board, onOpen }: { board: Board; onOpen: (row: Person) => void }
       </Note>
       {board.rows.length === 0 && (
         <EmptyView
-          icon="trophy-outline"
           title="Nobody here yet"
           message="Count a room to take first place."
           action={{ label: 'Find a place', onPress: () => router.navigate('/') }}
