@@ -11,6 +11,7 @@ const PLACES = [
   ['Roadside Blues', 'pub', 'HSR Layout'],
   ['Blue Kettle Café', 'cafe', 'Jayanagar', ['ನೀಲಿ ಕೆಟಲ್', 'नीली केतली']],
   ["Wren's Bar & Kitchen", 'pub', 'MG Road'],
+  ['Kettle Cafe Cofee Day Corner', 'cafe', 'MG Road'],
   ['Anvil', 'gym', 'Koramangala'],
   ['Pier 28', 'party', 'MG Road'],
 ].map(([name, category, area, otherNames = [], branch = null], id) => ({
@@ -38,6 +39,7 @@ test.each([
   ['wrensbarkitchen', 'Wren'],
   ['cafe cofee day', 'Cafe Coffee Day'],
   ['ccd', 'Cafe Coffee Day'],
+  ['cafe coffee dya', 'Cafe Coffee Day'],
   ['ನೀಲಿ', 'Blue Kettle'],
   ['केतली', 'Blue Kettle'],
   ['anvil brewery', 'Anvil'],
@@ -53,6 +55,10 @@ test.each([
 
 test('branches share a rank, ahead of a longer name', () => {
   expect(index.search('otter').places.map(({ rank }) => rank)).toEqual([0, 0, 1]);
+});
+
+test("the city's name narrows nothing", () => {
+  expect(found('otter bangalore')).toEqual(found('otter'));
 });
 
 test('an area is offered under its own name, by any spelling, with its places', () => {

@@ -1,4 +1,4 @@
-import type { Category, City, LatLng } from '@crowd/core';
+import { CITIES, type Category, type City, type LatLng } from '@crowd/core';
 import { distance as editDistance } from 'fastest-levenshtein';
 import { setImmediate } from 'node:timers/promises';
 import { GEOGRAPHY, type Area } from '../geography';
@@ -65,7 +65,7 @@ export class PlaceSearch<Place extends Searchable> {
   /** The names that a place with a confirmed pin bears; they are the better known. */
   private readonly confirmedNames = new Set<string>();
   private readonly byId = new Map<string, Indexed<Place>>();
-  private readonly areaSpellings = new Map<string, string[]>();
+  private readonly whereabouts = new Map<string, string[]>();
 
   /** Pauses now and then, since a large city takes long enough to hold up other requests. */
   static async build<Place extends Searchable>(
@@ -77,7 +77,7 @@ export class PlaceSearch<Place extends Searchable> {
     for (const area of areas) {
       for (const name of [area.name, ...area.otherNames])
         search.areas.addPhrase(wordsOf(name), area);
-      search.areaSpellings.set(area.name, area.otherNames);
+      search.whereabouts.set(area.name, [...area.otherNames, CITIES[city].name, ...citySpellings]);
     }
     for (const [count, place] of places.entries()) {
       if (count % PLACES_BETWEEN_PAUSES === 0) await setImmediate();
@@ -104,7 +104,7 @@ export class PlaceSearch<Place extends Searchable> {
     const squashedNames = names.map(squash);
     const context = [
       place.area,
-      ...(this.areaSpellings.get(place.area) ?? []),
+      ...(this.whereabouts.get(place.area) ?? []),
       place.branch ?? '',
       CATEGORY_WORDS[place.category],
     ];

@@ -43,7 +43,7 @@ export class TermIndex<Item> {
       const isForgivable = Math.max(term.length, typed.length) >= edits * LETTERS_PER_SLIP;
       if (isForgivable && digitsOf(term) === digitsOf(typed)) note(items, edits * COST.slip);
     }
-    for (const swapped of typed.length >= LETTERS_PER_SLIP ? swapsOf(typed) : []) {
+    for (const swapped of slips ? swapsOf(typed) : []) {
       note(this.terms.get(swapped), COST.slip);
       for (const items of this.terms.atPrefix(swapped).values()) note(items, COST.slipInPrefix);
     }
