@@ -12,7 +12,9 @@ export const DAY = 24 * HOUR;
 const IST_OFFSET = 5 * HOUR + 30 * MINUTE;
 
 // The full UTCDate builds three Intl formats on import, which holds up the app's launch.
-const utc = (value: Date | number | string): Date => new UTCDateMini(value);
+// The prototype is set by hand because a replaced `Date`, as under a moved clock, drops subclasses.
+const utc = (value: Date | number | string): Date =>
+  Object.setPrototypeOf(new Date(value), UTCDateMini.prototype);
 
 /** A night out belongs to the day it started on, until this hour. */
 export const NIGHT_ENDS_HOUR = 6;
