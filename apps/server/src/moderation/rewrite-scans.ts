@@ -8,7 +8,7 @@ import {
 } from '@crowd/core';
 import { sql } from 'kysely';
 import type { Work } from '../db/transact';
-import { epochMilliseconds } from '../places/count-history';
+import { epochMilliseconds } from '../db/sql-values';
 import { refreshCrowdState } from '../places/crowd-state';
 import { settleRewards } from '../rewards/settle-rewards';
 import { saveProfileHour } from '../scans/hourly-profile';

@@ -2,7 +2,7 @@ import { DAY } from '@crowd/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/open';
 import { notFound } from '../http/refusal';
-import { epochMilliseconds } from '../places/count-history';
+import { epochMilliseconds } from '../db/sql-values';
 import type { PlaceRow } from '../places/place-views';
 import { SCAN_REACH, type PastScan } from './replay-scans';
 import { alreadyReviewed } from './refusals';

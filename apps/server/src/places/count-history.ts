@@ -1,5 +1,6 @@
 import { CAPACITY_WINDOW, TREND_WINDOW, type TimedCount } from '@crowd/core';
 import { sql, type RawBuilder } from 'kysely';
+import { epochMilliseconds, instant } from '../db/sql-values';
 
 /** What the rules need to know of a place's accepted counts. */
 export interface CountHistory {
@@ -8,10 +9,6 @@ export interface CountHistory {
   oldestInWindowAt: number | null;
   /** Oldest first: those young enough for a trend, or else just the last one ever. */
   latest: TimedCount[];
-}
-
-export function epochMilliseconds(column: string): RawBuilder<number> {
-  return sql.raw(`round(date_part('epoch', ${column}) * 1000)`);
 }
 
 const CREATED_AT = epochMilliseconds('created_at');
@@ -26,11 +23,11 @@ export function countHistoryOf(placeId: string, now: number): RawBuilder<CountHi
       'latest', coalesce(
         (select json_agg(json_build_object('count', count, 'at', ${CREATED_AT})
           order by created_at, sequence)
-         from ${accepted} and created_at > ${new Date(now - TREND_WINDOW)}),
+         from ${accepted} and created_at > ${instant(now - TREND_WINDOW)}),
         (select json_build_array(json_build_object('count', count, 'at', ${CREATED_AT}))
          from ${accepted} order by created_at desc, sequence desc limit 1),
         '[]'))
-    from ${accepted} and created_at > ${new Date(now - CAPACITY_WINDOW)})`;
+    from ${accepted} and created_at > ${instant(now - CAPACITY_WINDOW)})`;
 }
 
 export function withCount(history: CountHistory, added: TimedCount): CountHistory {

@@ -13,6 +13,7 @@ import {
   usualToday,
 } from '@crowd/core';
 import { sql, type RawBuilder } from 'kysely';
+import { instant } from '../db/sql-values';
 import { notFound } from '../http/refusal';
 import { route } from '../http/route';
 import { profileOf } from '../scans/hourly-profile';
@@ -27,7 +28,7 @@ function peopleWhoCounted(placeId: string, now: number): RawBuilder<number> {
   return sql`(select count(*) from (
     select distinct user_id from scans
     where place_id = ${placeId} and status = 'accepted' and user_id is not null
-      and created_at > ${new Date(now - CAPACITY_WINDOW)}
+      and created_at > ${instant(now - CAPACITY_WINDOW)}
     limit ${PEOPLE_TO_TRUST_CAPACITY}) as people)`;
 }
 

@@ -1,7 +1,7 @@
 import { istWeekStart, type BoardPeriod, type City } from '@crowd/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/open';
-import { epochMilliseconds } from '../places/count-history';
+import { epochMilliseconds } from '../db/sql-values';
 
 /** One person's XP in each period, and the moment and scan that brought them to it. */
 export interface Standing extends Record<BoardPeriod, number> {

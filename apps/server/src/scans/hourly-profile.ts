@@ -1,6 +1,6 @@
 import type { ProfileHour, WeekHour } from '@crowd/core';
 import { sql, type RawBuilder } from 'kysely';
-import { epochMilliseconds } from '../places/count-history';
+import { epochMilliseconds } from '../db/sql-values';
 
 const AS_PROFILE_HOUR = sql`json_build_object(
   'weekday', weekday, 'hour', hour, 'avgCount', avg_count, 'samples', samples,
