@@ -1,4 +1,4 @@
-import type { City, LatLng, PlaceSummary as Place } from '@crowd/core';
+import { timeSchema, type City, type LatLng, type PlaceSummary as Place } from '@crowd/core';
 import { z } from 'zod';
 import { diskKeys } from '@/constants/disk-keys';
 import type { CityList } from './city-list';
@@ -23,7 +23,7 @@ type Row = [
 
 const savedSchema = z.object({
   format: z.literal(1),
-  asOf: z.string(),
+  asOf: timeSchema,
   etag: z.string().nullable(),
   // The app wrote these itself, and checking each one would hold up the launch.
   rows: z.custom<Row[]>((rows) => Array.isArray(rows) && rows.every(Array.isArray)),
