@@ -1,4 +1,4 @@
-import { blockPerson, listBlocked, unblockPerson, withPairParted } from '@crowd/core';
+import { blockPerson, listBlocked, unblockPerson } from '@crowd/core';
 import { PERSON_COLUMNS, toPerson } from '../accounts/users';
 import { transact } from '../db/transact';
 import { notFound } from '../http/refusal';
@@ -29,13 +29,15 @@ const block = route(blockPerson, ({ context, userId, params: { userId: blockedId
       .onConflict((again) => again.doNothing())
       .execute();
     await endFriendship(work, userId, blockedId);
-    await forgetNoticesBetween(db, [userId, blockedId]);
 
     const theirs = await planIdsOf(db, blockedId);
     const shared = (await planIdsOf(db, userId)).filter((id) => theirs.includes(id));
     for (const plan of await lockPlans(db, shared)) {
-      await applyToPlan(context, work, plan, withPairParted(plan, userId, blockedId), userId);
+      // Saving a plan is what applies blocks to it.
+      await applyToPlan(context, work, plan, plan, userId);
     }
+    // Last, since an arrival that held a plan's lock may have just added one.
+    await forgetNoticesBetween(db, [userId, blockedId]);
   }),
 );
 

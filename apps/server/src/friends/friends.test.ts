@@ -109,6 +109,22 @@ describe('blocking', () => {
     expect(await ofC.statuses(b, a, c)).toEqual([undefined, 'going']);
     expect(await ofC.statuses(c, a, b)).toEqual(['going', 'going']);
   });
+
+  test.each([
+    ['leaves', (plan) => plan.answer(c, false)],
+    ['deletes their account', () => c.delete('/me')],
+  ])('when the third %s and one of the two inherits, the other is out', async (_, depart) => {
+    const places = [await server.addPlace()];
+    const plan = await TestPlan.make(server, { owner: c, places, going: [a, b] });
+    await plan.promote(c, a);
+    await a.put(`/me/blocks/${b.id}`);
+    await depart(plan);
+
+    const startAt = new Date(server.clock.now() + HOUR).toISOString();
+    expect((await a.patch(plan.path, { startAt })).body.plan.ownerId).toBe(a.id);
+    expect((await b.get(plan.path)).status).toBe(404);
+    expect(await inboxOf(b, 'plan_changed')).toEqual([]);
+  });
 });
 
 test('reporting the same thing twice queues it once', async () => {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { settlePlan, type Plan, type PlanState } from '@crowd/core';
+import { settlePlan, withBlocksHonoured, type Plan, type PlanState } from '@crowd/core';
 import type { Context } from '../context';
 import type { Work } from '../db/transact';
 import { notify, type Notice } from '../notifications/notify';
@@ -18,9 +18,10 @@ export async function saveAndSignal(
   changed: PlanState,
   now: number,
 ): Promise<{ sightings: Sighting[]; cast: Cast }> {
-  const after = settlePlan(changed, now);
+  const cast = await loadCast(work.db, before ? [before, changed] : [changed], now);
+  // On every change, since a plan can pass to an owner who has blocked one of its crew.
+  const after = settlePlan(withBlocksHonoured(changed, cast.tieBetween), now);
   if (after !== before) await savePlan(work.db, after);
-  const cast = await loadCast(work.db, before ? [before, after] : [after], now);
   const sightings = [...cast.people.keys()].map((viewerId) => ({
     viewerId,
     before: before && presentPlan(before, viewerId, cast),

@@ -1,9 +1,11 @@
 import { HOUR } from '@crowd/core';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { transact } from '../db/transact';
 import { serveForTests } from '../testing/serve-for-tests';
 import { befriend, inboxOf, TestPlan } from '../testing/social';
 import { TestServer } from '../testing/test-server';
+import { lockPlans } from './plan-store';
 import { withdrawPlace } from './withdraw-place';
 
 const server = await serveForTests();
@@ -113,6 +115,26 @@ test('an invitation that races a block does not outlive it', AGAIN, async () => 
   await Promise.all([plan.invite(b, guest), guest.put(`/me/blocks/${b.id}`)]);
   expect([(await guest.get('/plans')).body.plans, await inboxOf(guest)]).toEqual([[], []]);
 });
+
+test.skipIf(second === server)(
+  'news of an arrival does not outlive a block that it races',
+  async () => {
+    const waiters = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+    const waiting = async () => (await waiters.execute(server.context.db)).rows.length;
+    const calls = [];
+    await transact(server.context, async ({ db }) => {
+      await lockPlans(db, [plan.id]);
+      for (const call of [() => plan.arrive(c, cafe), () => c.put(`/me/blocks/${owner.id}`)]) {
+        calls.push(call());
+        await expect.poll(waiting, { timeout: 15_000 }).toBe(calls.length);
+      }
+    });
+
+    expect(await statusesOf(...calls)).toEqual([200, 204]);
+    expect(await inboxOf(owner, 'arrival')).toEqual([]);
+  },
+);
 
 test(
   'a venue or a watch that races the removal of its place does not outlive it',

@@ -1,5 +1,6 @@
 import { arrivalOpensAt } from './arrival';
 import { isInPlan, memberOf, type MemberState, type PlanState } from './plan';
+import type { TieBetween } from './plan-view';
 
 const NOT_ARRIVED = { arrivedAt: null, arrivedPlaceId: null };
 
@@ -86,18 +87,19 @@ export function withoutMember(plan: PlanState, userId: string): PlanState {
   };
 }
 
-/** After a block nobody stays in a plan that the other owns, or invited by the other. */
-export function withPairParted(plan: PlanState, one: string, other: string): PlanState {
-  const mustGo = (userId: string, from: string): boolean => {
-    const member = memberOf(plan, userId);
-    if (!member || plan.ownerId === userId) return false;
-    return plan.ownerId === from || (member.status === 'invited' && member.invitedBy === from);
+/** Nobody stays in a plan, or invited to it, across a block with its owner or their inviter. */
+export function withBlocksHonoured(plan: PlanState, tieBetween: TieBetween): PlanState {
+  const mustGo = ({ userId, status, invitedBy }: MemberState): boolean => {
+    const hosts = [plan.ownerId, status === 'invited' ? invitedBy : null];
+    const isBlocked = hosts.some((host) => host && tieBetween(userId, host) === 'blocked');
+    return isBlocked && userId !== plan.ownerId;
   };
-  if (mustGo(one, other)) return withoutMember(plan, one);
-  return mustGo(other, one) ? withoutMember(plan, other) : plan;
+  return plan.members
+    .filter(mustGo)
+    .reduce((rest, { userId }) => withoutMember(rest, userId), plan);
 }
 
-export interface PlanEdit {
+interface PlanEdit {
   startAt?: number;
   placeIds?: string[];
 }

@@ -7,13 +7,13 @@ import { hasEveryoneArrived, isInPlan, isPossibleStart, memberOf, settlePlan } f
 import {
   newPlan,
   withArrival,
+  withBlocksHonoured,
   withCoOwner,
   withEdit,
   withGoing,
   withInvitees,
   withLeaver,
   withoutMember,
-  withPairParted,
 } from './plan-changes';
 import { viewPlan } from './plan-view';
 
@@ -23,6 +23,10 @@ const allFriends = () => 'friends';
 const draft = newPlan({ id: 'p', ownerId: 'owner', placeIds: ['cafe'], startAt: START }, 0);
 const invited = withInvitees(draft, ['b', 'c', 'd'], 'owner');
 const idsOf = (plan) => plan.members.map(({ userId }) => userId);
+const withPairParted = (plan, ...pair) =>
+  withBlocksHonoured(plan, (one, other) =>
+    one !== other && pair.includes(one) && pair.includes(other) ? 'blocked' : 'none',
+  );
 
 test.each([
   ['arrived', true],
