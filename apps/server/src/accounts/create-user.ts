@@ -1,10 +1,17 @@
 import { ADULT_AGE, createUser, isAdult, startingAvatar } from '@crowd/core';
 import { newId } from '../db/ids';
+import type { Db } from '../db/open';
 import { transact } from '../db/transact';
 import { Refusal } from '../http/refusal';
 import { route } from '../http/route';
-import { endSessions, SESSION_LIFETIME } from './sessions';
+import { SESSION_LIFETIME } from './sessions';
 import { alreadyRegistered, refuseDuplicates, toUser } from './users';
+
+/** Nothing about a minor is kept, not even the address that they verified. */
+async function forgetSignUp(db: Db, email: string): Promise<void> {
+  await db.deleteFrom('sessions').where('email', '=', email).where('userId', 'is', null).execute();
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+}
 
 export default route(createUser, async ({ context, session, body }) => {
   const { email, tokenHash } = session;
@@ -12,8 +19,7 @@ export default route(createUser, async ({ context, session, body }) => {
   if (session.userId) throw alreadyRegistered();
 
   if (!isAdult(body.birthDate, now)) {
-    // Nothing about a minor is kept, not even the address that they verified.
-    await transact(context, (work) => endSessions(work, 'tokenHash', tokenHash));
+    await forgetSignUp(context.db, email);
     throw new Refusal('under_age', `You must be ${ADULT_AGE} or older to use this app.`);
   }
 

@@ -50,7 +50,8 @@ export class Sessions {
       .selectAll()
       .where('tokenHash', '=', tokenHash)
       .executeTakeFirst();
-    if (session?.userId && this.endings === endingsBefore) this.remembered.set(tokenHash, session);
+    if (session && this.endings !== endingsBefore) return this.load(tokenHash);
+    if (session?.userId) this.remembered.set(tokenHash, session);
     return session;
   }
 }
@@ -73,7 +74,7 @@ export async function startSession(
 /** Ends the matching sessions on every server, and closes their sockets. */
 export async function endSessions(
   { db, publish }: Work,
-  column: 'tokenHash' | 'email' | 'userId',
+  column: 'tokenHash' | 'email',
   value: string,
 ): Promise<void> {
   const ended = await db

@@ -98,6 +98,23 @@ describe('making an account', () => {
     expect((await verified.post('/users', profile)).status).toBe(401);
   });
 
+  test('a minor who verified twice and asked for another code leaves nothing either', async () => {
+    await server.signIn(email);
+    const verified = await server.signIn(email);
+    await askForCode();
+
+    await verified.post('/users', { ...profile, birthDate: '2009-01-09' });
+    expect(await everythingStored()).not.toContain(email);
+  });
+
+  test('a spare token of an address that has an account by now cannot sign it out', async () => {
+    const spare = await server.signIn(email);
+    const user = await server.signUp({ email });
+
+    const { status } = await spare.post('/users', { ...profile, birthDate: '2009-01-09' });
+    expect([status, (await user.get('/me')).status]).toEqual([403, 200]);
+  });
+
   test("a new address's token only makes the profile, and is then a full session", async () => {
     const verified = await server.signIn(email);
     expect((await verified.get('/places?city=GOA')).body.code).toBe('profile_required');
