@@ -4,6 +4,10 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error';
 
 const commaList = z.string().transform((list) => list.split(/[\s,;]+/).filter(Boolean));
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must be IP addresses, ranges such as 10.0.0.0/8, or loopback',
+);
 
 const environmentSchema = z
   .object({
@@ -18,7 +22,7 @@ const environmentSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://host' }).optional(),
     MAIL_FROM: z.string().default('Live Venue Crowd <no-reply@localhost>'),
     MODERATOR_EMAILS: commaList.pipe(z.array(emailSchema)).default([]),
-    TRUSTED_PROXIES: commaList.default(['loopback']),
+    TRUSTED_PROXIES: commaList.pipe(z.array(proxySchema)).default(['loopback']),
   })
   .transform((env) => ({
     production: env.NODE_ENV === 'production',

@@ -26,6 +26,7 @@ test.each([
   [{ NODE_ENV: 'production', DATABASE_URL: 'postgres://x' }, 'needs DATABASE_URL and SMTP_URL'],
   [{ PORT: 'eighty' }, 'PORT'],
   [{ DATABASE_URL: 'mysql://x' }, 'DATABASE_URL'],
+  [{ TRUSTED_PROXIES: '10.0.0.0/8, nginx' }, 'TRUSTED_PROXIES'],
   [{ MODERATOR_EMAILS: 'a@example.com, nobody' }, 'MODERATOR_EMAILS'],
 ])('the settings %j are refused by name', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);

@@ -149,3 +149,16 @@ test('a double tap makes one suggestion, and one person can have only 30 waiting
   const more = await Promise.all(Array.from({ length: 30 }, (_, index) => send(`No. ${index}`)));
   expect(more.filter(({ status }) => status === 429)).toHaveLength(1);
 });
+
+test("a new place may name its city, which must be its pin's", async () => {
+  expect(await suggestNew('Named City Gym', { city: 'GOA' })).toMatchObject({
+    status: 422,
+    body: { message: 'That spot is outside Goa.' },
+  });
+  const { fix } = (await review(await suggestNew('Named City Gym', { city: 'BLR' }))).body;
+  expect(await shown(fix.placeId)).toMatchObject({ name: 'Named City Gym', city: 'BLR' });
+});
+
+test.each([{}, null, undefined])('"not real" may propose %j', async (proposed) => {
+  expect((await suggest('not_real', proposed)).body.fix.proposed).toEqual({});
+});

@@ -1,4 +1,5 @@
 import {
+  CITIES,
   distanceMetres,
   isWithinScanRange,
   offsetByMetres,
@@ -14,13 +15,19 @@ import { Refusal } from '../http/refusal';
 
 export type ProposedPlace = Extract<Suggestion, { type: 'new_place' }>['proposed'];
 
+export function requireInside(city: City, pin: LatLng): void {
+  if (cityAt(pin) === city) return;
+  throw new Refusal('invalid_input', `That spot is outside ${CITIES[city].name}.`);
+}
+
 /** Completes a proposed place from its pin, or refuses one that cannot be listed. */
 export async function checkNewPlace(
   db: Db,
   proposed: ProposedPlace,
-): Promise<Required<ProposedPlace> & { city: City }> {
+): Promise<Required<ProposedPlace>> {
   const city = cityAt(proposed);
   if (!city) throw new Refusal('invalid_input', 'That spot is outside the five cities.');
+  if (proposed.city) requireInside(proposed.city, proposed);
   const twin = (await placesAround(db, proposed)).find(
     ({ name }) => squash(name) === squash(proposed.name),
   );

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { CITIES, suggestFix, type Fix, type Suggestion } from '@crowd/core';
-import { cityAt } from '@crowd/venues/geography';
+import { suggestFix, type Fix, type Suggestion } from '@crowd/core';
 import { newId } from '../db/ids';
 import type { Db } from '../db/open';
 import { transact } from '../db/transact';
@@ -8,7 +7,7 @@ import { holdPeople } from '../friends/ties';
 import { notFound, Refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { toFix } from './fix-views';
-import { checkNewPlace } from './new-place';
+import { checkNewPlace, requireInside } from './new-place';
 
 /** Keeps one person from burying everyone else's suggestions. */
 const MAX_PENDING_FIXES = 30;
@@ -27,14 +26,12 @@ async function checkProposal(db: Db, fix: Suggestion): Promise<Fix['proposed']> 
   if (place.status === 'removed') {
     throw new Refusal('place_removed', 'This place is no longer listed.');
   }
-  if (fix.type === 'position' && cityAt(fix.proposed) !== place.city) {
-    throw new Refusal('invalid_input', `That spot is outside ${CITIES[place.city].name}.`);
-  }
+  if (fix.type === 'position') requireInside(place.city, fix.proposed);
   const isSameName = fix.type === 'name' && fix.proposed.name === place.name;
   if (isSameName || (fix.type === 'area' && fix.proposed.area === place.area)) {
     throw new Refusal('invalid_input', `That is its ${fix.type} already.`);
   }
-  return fix.proposed;
+  return fix.proposed ?? {};
 }
 
 export default route(suggestFix, ({ context, userId, body }) =>

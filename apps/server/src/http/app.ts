@@ -7,21 +7,22 @@ import { serveEvents } from '../realtime/events-route';
 import { MAX_BODY_BYTES, sendError } from './errors';
 import { serveOpenApi } from './openapi';
 import { createRateLimits } from './rate-limits';
-import { notFound } from './refusal';
+import { notFound, Refusal } from './refusal';
 import { routes } from './routes';
 import { serveWebApp } from './web-app';
 
 const REQUEST_DEADLINE = 20 * SECOND;
+const JSON_TYPE = /^application\/json\s*(;|$)/i;
 
-/** Clients often label a bodiless DELETE or POST as JSON, which Fastify would refuse. */
+/** Clients often label a call that has no body, as JSON or as a form, which Fastify would refuse. */
 function parseJsonBodies(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text === '' ? done(null, undefined) : parse(request, text, done)),
-  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) => {
+    if (text === '' || request.is404) return done(null, undefined);
+    if (JSON_TYPE.test(request.headers['content-type'] ?? '')) return parse(request, text, done);
+    done(new Refusal('unsupported_type', 'Send the body as application/json.'));
+  });
 }
 
 /** Else a keep-alive connection that was busy when closing began would hold the server open. */

@@ -165,6 +165,17 @@ test.each([
   expect(response.headers.has('x-server-time')).toBe(true);
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
+  'a call with no body works though its client labels it %s',
+  async (type) => {
+    const user = await server.signUp();
+    const path = `/places/${(await server.addPlace()).id}/watch`;
+    for (const method of ['PUT', 'DELETE']) {
+      expect((await user.call(method, path, undefined, { 'content-type': type })).status).toBe(204);
+    }
+  },
+);
+
 test('an account that floods the server with writes is told to wait', async () => {
   const flooder = await server.signUp();
   // Signing up was the first of its 300.

@@ -25,7 +25,6 @@ function asRefusal(error: FastifyError): Refusal {
   if (status === 413) {
     return new Refusal('too_large', `A request body may be at most ${MAX_BODY_BYTES} bytes.`);
   }
-  if (status === 415) return new Refusal('unsupported_type', 'Send the body as application/json.');
   if (status < 500) return new Refusal('bad_request', error.message.slice(0, 200));
   return new Refusal('internal', 'Something went wrong on our side.');
 }

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { categorySchema, idSchema, positionFields, timeSchema, typedText } from './fields';
+import {
+  categorySchema,
+  citySchema,
+  idSchema,
+  positionFields,
+  timeSchema,
+  typedText,
+} from './fields';
 
 export const FIX_TYPES = ['name', 'area', 'position', 'not_real', 'new_place'] as const;
 export type FixType = (typeof FIX_TYPES)[number];
@@ -32,7 +39,7 @@ const suggestionSchema = z.discriminatedUnion(
     changeOf('name', idSchema, z.strictObject({ name: placeNameSchema })),
     changeOf('area', idSchema, z.strictObject({ area: areaNameSchema })),
     changeOf('position', idSchema, z.strictObject(pinFields)),
-    changeOf('not_real', idSchema, z.strictObject({}).default({})),
+    changeOf('not_real', idSchema, z.strictObject({}).nullish()),
     changeOf(
       'new_place',
       z.null('A new place has no placeId').optional(),
@@ -41,6 +48,7 @@ const suggestionSchema = z.discriminatedUnion(
         category: categorySchema,
         ...pinFields,
         area: areaNameSchema.optional(),
+        city: citySchema.optional(),
       }),
     ),
   ],
