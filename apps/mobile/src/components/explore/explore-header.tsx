@@ -13,7 +13,7 @@ import { SearchField } from './search-field';
 
 /** In points; large text makes it taller. */
 export const LEAST_HEADER_HEIGHT = 82;
-const SHADE = [`${colour.base}F2`, `${colour.base}CC`, `${colour.base}00`] as const;
+const SHADE = [colour.base, `${colour.base}E6`, `${colour.base}00`] as const;
 
 interface Props {
   city: City;
@@ -32,7 +32,7 @@ export function ExploreHeader({ city, typed, onType, onHeight }: Props): ReactEl
 
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <LinearGradient colors={SHADE} locations={[0, 0.6, 1]} style={styles.shade} />
+      <LinearGradient colors={SHADE} locations={[0, 0.68, 1]} style={styles.shade} />
       <View
         style={styles.bar}
         // A tab that is out of sight has no height.

@@ -12,7 +12,7 @@ import { useViewing } from '@/stores/viewing';
 import { CityOffer } from './city-offer';
 import { ExploreHeader, LEAST_HEADER_HEIGHT } from './explore-header';
 import { FilterBar } from './filter-bar';
-import { ListSheet, sheetHeights, type Stop } from './list-sheet';
+import { CREDIT_HEIGHT, ListSheet, sheetHeights, type Stop } from './list-sheet';
 import { ListSummary } from './list-summary';
 import { MapControls } from './map-controls';
 import { MapStage } from './map-stage';
@@ -36,7 +36,7 @@ function useLayout(
   const dockSpace = useDockSpace();
   const heights = sheetHeights(height - top, dockSpace);
   // Under the full list the map keeps its half, so that it is the same when it comes back.
-  const bottom = stop === 'low' ? heights.low : heights.half;
+  const bottom = (stop === 'low' ? heights.low : heights.half) + CREDIT_HEIGHT;
   return { heights, frame: { width, height, top, bottom } };
 }
 

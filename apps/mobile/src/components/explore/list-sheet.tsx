@@ -19,7 +19,9 @@ export type Stop = (typeof STOPS)[number];
 
 /** The handle, the summary and the filters, in points. */
 const HEAD_HEIGHT = 116;
-const CREDIT_HEIGHT = 22;
+export const CREDIT_HEIGHT = 22;
+/** Even the smallest phone shows a whole row, level and all. */
+const TALL_ROW = 80;
 const SETTLE = { duration: 300, dampingRatio: 1 };
 /** A flick goes as far as its speed would carry it in this many seconds. */
 const FLICK_SECONDS = 0.15;
@@ -30,7 +32,7 @@ export const SHEET_TEXT_LIMIT = 1.3;
 export function sheetHeights(room: number, dockSpace: number): Record<Stop, number> {
   const low = dockSpace + HEAD_HEIGHT;
   const full = Math.max(low, room - CREDIT_HEIGHT);
-  return { low, half: Math.min(full, Math.max(low + 56, Math.round(room * 0.5))), full };
+  return { low, half: Math.min(full, Math.max(low + TALL_ROW, Math.round(room * 0.5))), full };
 }
 
 interface Props {

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CityMap } from '@/components/map/city-map';
-import { uncoveredSize, type MapFrame } from '@/components/map/map-props';
+import { boundsToDraw, uncoveredSize, type MapFrame } from '@/components/map/map-props';
 import { PillButton } from '@/components/ui/pill-button';
 import { Sheet } from '@/components/ui/sheet';
-import { space } from '@/constants/theme';
-import { boundsSeen, cameraFitting, DISTRICT_ZOOM, isWithin, MAX_ZOOM } from '@/lib/map/camera';
+import { space, TAP_SIZE } from '@/constants/theme';
+import { cameraFitting, DISTRICT_ZOOM, isWithin, MAX_ZOOM } from '@/lib/map/camera';
 import { clustersIn } from '@/lib/map/clusters';
 import { pinsFor, type Pin } from '@/lib/map/pins';
 import { pick } from '@/lib/shown-places';
@@ -33,12 +33,11 @@ export function MapStage({ explored, frame, aim }: Props): ReactElement {
   const [building, setBuilding] = useState<string[] | null>(null);
   const size = uncoveredSize(frame);
   const clusters = useMemo(
-    () =>
-      clustersIn(points, shown, boundsSeen(camera, uncoveredSize(frame), PIN_MARGIN), camera.zoom),
+    () => clustersIn(points, shown, boundsToDraw(camera, frame, PIN_MARGIN), camera.zoom),
     [points, shown, camera, frame],
   );
   const pins = pinsFor(clusters, places, camera.zoom, agedAt);
-  const inView = boundsSeen(camera, size);
+  const inView = boundsToDraw(camera, frame);
   const isBlank = shown.length > 0 && !clusters.some((cluster) => isWithin(cluster, inView));
 
   const onPinPress = ({ id, members }: Pin): void => {
@@ -67,7 +66,7 @@ export function MapStage({ explored, frame, aim }: Props): ReactElement {
         }}
       />
       {isBlank && (
-        <View style={[styles.hint, { top: frame.top + size.height / 2 + space.lg }]}>
+        <View style={[styles.hint, { top: frame.top + size.height / 2 - TAP_SIZE - space.xl }]}>
           <PillButton compact label="Show the nearest" onPress={showNearest} />
         </View>
       )}

@@ -25,7 +25,11 @@ export function NearbyList({ explored, query }: Props): ReactElement {
       places={explored.places}
       rows={explored.shown}
       origin={explored.origin}
-      ListEmptyComponent={<NoRows explored={explored} query={query} />}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <NoRows explored={explored} query={query} />
+        </View>
+      }
     />
   );
 }
@@ -54,4 +58,7 @@ function NoRows({ explored: { city, places, order }, query }: Props): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ loading: { paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  empty: { marginTop: -space.md },
+  loading: { paddingTop: space.xl },
+});

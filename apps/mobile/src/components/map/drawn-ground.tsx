@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 import { mapColour } from '@/constants/map';
-import { boundsSeen } from '@/lib/map/camera';
 import { SHAPE_ZOOM, shapesOf } from '@/lib/map/city-shapes';
 import { densityIn } from '@/lib/map/density';
 import { ringsAround } from '@/lib/map/rings';
-import { uncoveredSize, type MapProps } from './map-props';
+import { boundsToDraw, type MapProps } from './map-props';
 
 /** Drawn beyond the uncovered part, in points: under the title, and ready for a pan. */
 const MARGIN = 190;
@@ -16,7 +15,7 @@ type Props = Pick<MapProps, 'city' | 'camera' | 'frame' | 'points' | 'userAt'>;
 export function DrawnGround({ city, camera, frame, points, userAt }: Props): ReactElement {
   const { origin, outline, borders } = shapesOf(city);
   const scale = 2 ** camera.zoom;
-  const bounds = boundsSeen(camera, uncoveredSize(frame), MARGIN);
+  const bounds = boundsToDraw(camera, frame, MARGIN);
   const left = Math.round((bounds.left - origin.x) * scale);
   const top = Math.round((bounds.top - origin.y) * scale);
   const width = Math.round((bounds.right - bounds.left) * scale);

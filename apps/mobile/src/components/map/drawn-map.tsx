@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { FLIGHT_TIME, mapColour } from '@/constants/map';
-import { boundsSeen, project, type Point } from '@/lib/map/camera';
+import { project, type Point } from '@/lib/map/camera';
 import { SHAPE_ZOOM, shapesOf } from '@/lib/map/city-shapes';
 import { labelsFor } from '@/lib/map/labels';
 import { USER_ART } from '@/lib/map/pin-art';
@@ -13,7 +13,7 @@ import { DrawnGround } from './drawn-ground';
 import { DrawnLabel } from './drawn-label';
 import { DrawnPin } from './drawn-pin';
 import { DrawnScale } from './drawn-scale';
-import { uncoveredSize, type MapProps } from './map-props';
+import { boundsToDraw, uncoveredSize, type MapProps } from './map-props';
 import { useSteering } from './use-steering';
 import { useWheel } from './use-wheel';
 
@@ -21,9 +21,8 @@ import { useWheel } from './use-wheel';
 export function DrawnMap(props: MapProps): ReactElement {
   const { city, frame, camera, pins, points, userAt, onSteer, onPinPress } = props;
   const { origin, areas } = shapesOf(city);
-  const uncovered = uncoveredSize(frame);
   const focusX = frame.width / 2;
-  const focusY = frame.top + uncovered.height / 2;
+  const focusY = frame.top + uncoveredSize(frame).height / 2;
   const { x, y, zoom, gesture, zoomAt } = useSteering(props, { x: focusX, y: focusY }, (at) => {
     const pin = pinAt(pins, at, camera.zoom);
     if (pin) onPinPress(pin);
@@ -53,11 +52,7 @@ export function DrawnMap(props: MapProps): ReactElement {
   });
   const user = userAt && project(userAt);
   const rings = ringsAround(userAt, camera);
-  const labels = labelsFor(
-    { areas, pins, rings, user },
-    boundsSeen(camera, uncovered),
-    camera.zoom,
-  );
+  const labels = labelsFor({ areas, pins, rings, user }, boundsToDraw(camera, frame), camera.zoom);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -1,8 +1,9 @@
 import type { City, LatLng } from '@crowd/core';
-import type { Camera, Point, Size } from '@/lib/map/camera';
+import { layout } from '@/constants/theme';
+import { boundsSeen, type Bounds, type Camera, type Point, type Size } from '@/lib/map/camera';
 import type { Pin } from '@/lib/map/pins';
 
-/** The screen, and how much of it the title and the list cover. */
+/** The screen, and how much of it the title, and the list with its credit, cover. */
 export interface MapFrame extends Size {
   top: number;
   bottom: number;
@@ -27,4 +28,11 @@ export interface MapProps {
 
 export function uncoveredSize({ width, height, top, bottom }: MapFrame): Size {
   return { width, height: Math.max(1, height - top - bottom) };
+}
+
+/** What to draw: the uncovered map, all that shows beside the list on a wide screen, and a margin. */
+export function boundsToDraw(camera: Camera, frame: MapFrame, margin = 0): Bounds {
+  const bounds = boundsSeen(camera, uncoveredSize(frame), margin);
+  if (frame.width <= layout.column.maxWidth) return bounds;
+  return { ...bounds, bottom: bounds.bottom + frame.bottom / 2 ** camera.zoom };
 }

@@ -16,8 +16,6 @@ const LETTER_WIDTH = { district: 10.5, area: 7.2, ring: 7, place: 7, live: 7.4 }
 const NUDGES = [0, 24, -24, 46, -50];
 /** Moved further than this on the plane, about 2.5 km, it would name the wrong area. */
 const FURTHEST_NUDGE = 0.017;
-/** The foot of the map, where the credit and the scale are, in screen points. */
-const CREDIT_ROOM = 42;
 
 export interface Label {
   key: string;
@@ -64,7 +62,7 @@ export function labelsFor(
     const natural = text.length * LETTER_WIDTH[kind] + 10;
     const width = kind === 'place' || kind === 'live' ? Math.min(WIDEST_NAME, natural) : natural;
     const rect: Rect = [at.x * scale - width / 2, at.y * scale + drop, width, LABEL_HEIGHT];
-    const isClear = rect[1] > bounds.top * scale && rect[1] < bounds.bottom * scale - CREDIT_ROOM;
+    const isClear = rect[1] > bounds.top * scale && rect[1] + LABEL_HEIGHT < bounds.bottom * scale;
     if (!isClear || taken.some((other) => overlaps(rect, other))) return false;
     taken.push(rect);
     labels.push({ key, text, kind, width, drop, at });
