@@ -17,11 +17,11 @@ export interface Margins {
 
 /** Every constant that was fitted to photos. `npm run bench:count:fit -- FOLDER` prints them. */
 export const FITTED: Weighing & Margins = {
-  sureLogit: -0.93,
-  sureLogitPerSize: 0.38,
-  faintLogit: -1.85,
-  faintSizePower: -0.77,
-  faintGain: 1.64,
-  marginBelow: 0.5,
-  marginAbove: 0.6,
+  sureLogit: -1,
+  sureLogitPerSize: 0.43,
+  faintLogit: -1.68,
+  faintSizePower: -1.01,
+  faintGain: 2.81,
+  marginBelow: 0.49,
+  marginAbove: 0.69,
 };
