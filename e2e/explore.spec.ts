@@ -203,4 +203,10 @@ test('the city can be switched by hand, and is offered to someone who has travel
   await expect(page.getByText('Nearest to the city centre first')).toBeVisible();
   await button(page, 'Switch to Goa').click();
   await expect(page.getByText('Nearest to you first')).toBeVisible();
+
+  const bundle = await page.evaluate(() =>
+    performance.getEntriesByName(document.querySelector('script[src]').src)[0].toJSON(),
+  );
+  expect(bundle.transferSize, 'a second launch downloads no code').toBe(0);
+  expect(bundle.encodedBodySize).toBeLessThan(bundle.decodedBodySize / 3);
 });

@@ -35,6 +35,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     }
     const path = request.params['*'];
     if (path.includes('\0')) throw notFound('file');
+    // The API's "no-store" would override each file's own lifetime.
+    reply.removeHeader('cache-control');
     // Anything that is not a file is one of the app's own screens.
     return reply.header('x-frame-options', 'DENY').sendFile(extname(path) ? path : 'index.html');
   });
