@@ -3,7 +3,7 @@ import { transact } from '../db/transact';
 import { tellFriends } from '../friends/friendship';
 import { route } from '../http/route';
 import { restand } from '../rewards/boards';
-import { loadUser, refuseDuplicates, sessionEnded, toUser } from './users';
+import { loadUser, refuseDuplicates, toUser, updateUser } from './users';
 
 export default route(updateMe, async ({ context, userId, body }) => {
   if (Object.keys(body).length === 0) return { user: await loadUser(context, userId) };
@@ -12,15 +12,9 @@ export default route(updateMe, async ({ context, userId, body }) => {
   const nextMorning = new Date(outingDayStart(context.clock.now()) + DAY);
   const availability =
     freeTonight === undefined ? {} : { freeUntil: freeTonight ? nextMorning : null };
+  const values = { ...profile, ...availability };
   return transact(context, async (work) => {
-    const row = await work.db
-      .updateTable('users')
-      .set({ ...profile, ...availability })
-      .where('id', '=', userId)
-      .where('deletionRequestedAt', 'is', null)
-      .returningAll()
-      .executeTakeFirstOrThrow(sessionEnded)
-      .catch(refuseDuplicates);
+    const row = await updateUser(work.db, userId, values).catch(refuseDuplicates);
     if (freeTonight !== undefined) await tellFriends(work, userId);
     if ('city' in profile || 'hiddenFromBoard' in profile) restand(work, userId);
     return { user: toUser(context, row) };

@@ -1,7 +1,8 @@
 import type { Person, User } from '@crowd/core';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Context } from '../context';
 import { violates } from '../db/errors';
+import type { Db } from '../db/open';
 import type { Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
 
@@ -16,7 +17,7 @@ export const PERSON_COLUMNS = [
   'users.avatarUpdatedAt',
 ] as const;
 
-export type PersonRow = Pick<
+type PersonRow = Pick<
   UserRow,
   'id' | 'handle' | 'displayName' | 'avatarPixels' | 'avatarAccessories' | 'avatarUpdatedAt'
 >;
@@ -34,8 +35,21 @@ export function toPerson(row: PersonRow): Person {
   };
 }
 
+export async function loadPeople(db: Db, userIds: string[]): Promise<Map<string, Person>> {
+  const rows = await db
+    .selectFrom('users')
+    .select(PERSON_COLUMNS)
+    .where(sql<boolean>`id = any(${userIds})`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, toPerson(row)]));
+}
+
+/** Null once it has passed, since nothing clears the column at 06:00. */
+export function freeUntilOf({ freeUntil }: Pick<UserRow, 'freeUntil'>, now: number): string | null {
+  return freeUntil && freeUntil.getTime() > now ? freeUntil.toISOString() : null;
+}
+
 export function toUser({ settings, clock }: Context, row: UserRow): User {
-  const freeUntil = row.freeUntil && row.freeUntil.getTime() > clock.now() ? row.freeUntil : null;
   return {
     ...toPerson(row),
     email: row.email,
@@ -43,7 +57,7 @@ export function toUser({ settings, clock }: Context, row: UserRow): User {
     city: row.city,
     role: settings.moderatorEmails.has(row.email) ? 'moderator' : row.role,
     xp: row.xp,
-    freeUntil: freeUntil?.toISOString() ?? null,
+    freeUntil: freeUntilOf(row, clock.now()),
     shareLocation: row.shareLocation,
     notificationsOn: row.notificationsOn,
     hiddenFromBoard: row.hiddenFromBoard,
@@ -63,6 +77,21 @@ export async function loadUser(context: Context, userId: string): Promise<User> 
     .where('deletionRequestedAt', 'is', null)
     .executeTakeFirstOrThrow(sessionEnded);
   return toUser(context, row);
+}
+
+/** Refuses an account that was deleted meanwhile. In a transaction, it locks the row. */
+export function updateUser(
+  db: Db,
+  userId: string,
+  values: Updateable<Tables['users']>,
+): Promise<UserRow> {
+  return db
+    .updateTable('users')
+    .set(values)
+    .where('id', '=', userId)
+    .where('deletionRequestedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirstOrThrow(sessionEnded);
 }
 
 export function alreadyRegistered(): Refusal {

@@ -1,6 +1,6 @@
 import { deleteMe } from '@crowd/core';
 import { sql } from 'kysely';
-import { sessionEnded, toUser, type UserRow } from '../accounts/users';
+import { toUser, updateUser, type UserRow } from '../accounts/users';
 import type { Context } from '../context';
 import { transact } from '../db/transact';
 import { route } from '../http/route';
@@ -13,13 +13,7 @@ export function deleteAccount(
 ): Promise<UserRow & { deletionRequestedAt: Date }> {
   return transact(context, async (work) => {
     const deletionRequestedAt = new Date(context.clock.now());
-    const row = await work.db
-      .updateTable('users')
-      .set({ deletionRequestedAt, freeUntil: null })
-      .where('id', '=', userId)
-      .where('deletionRequestedAt', 'is', null)
-      .returningAll()
-      .executeTakeFirstOrThrow(sessionEnded);
+    const row = await updateUser(work.db, userId, { deletionRequestedAt, freeUntil: null });
     await withdrawUser(context, work, row);
     // Not part of withdrawing, since blocks must outlast a suspension.
     await sql`delete from blocks where blocker_id = ${userId} or blocked_id = ${userId}`.execute(

@@ -1,5 +1,5 @@
 import { listFriends, type Person } from '@crowd/core';
-import { PERSON_COLUMNS, toPerson } from '../accounts/users';
+import { freeUntilOf, PERSON_COLUMNS, toPerson } from '../accounts/users';
 import { route } from '../http/route';
 import { linksOf } from './ties';
 
@@ -19,9 +19,6 @@ export default route(listFriends, async ({ context: { db, clock }, userId }) => 
       .map(toPerson);
   const friends = rows
     .filter(({ status }) => status === 'accepted')
-    .map(({ freeUntil, ...row }) => ({
-      ...toPerson(row),
-      freeUntil: freeUntil && freeUntil.getTime() > clock.now() ? freeUntil.toISOString() : null,
-    }));
+    .map((row) => ({ ...toPerson(row), freeUntil: freeUntilOf(row, clock.now()) }));
   return { friends, incoming: requests(false), outgoing: requests(true) };
 });

@@ -13,7 +13,7 @@ export function blockedWith(userId: string): RawBuilder<string> {
     union all select blocker_id from blocks where blocked_id = ${userId})`;
 }
 
-export interface Link {
+interface Link {
   otherId: string;
   status: 'pending' | 'accepted';
   requestedBy: string;

@@ -1,10 +1,11 @@
 import { emailSchema } from '@crowd/core';
 import type { Updateable } from 'kysely';
-import type { UserRow } from '../accounts/users';
+import { updateUser, type UserRow } from '../accounts/users';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { transact } from '../db/transact';
 import { deleteAccount } from '../deletion/delete-account';
+import { tellUsers } from '../notifications/tell-users';
 import { OperatorError } from '../operator-error';
 import { restand } from '../rewards/boards';
 
@@ -22,9 +23,9 @@ function accountOf({ db }: Context, typed: string): Promise<UserRow> {
 
 function change(context: Context, id: string, values: Updateable<Tables['users']>): Promise<void> {
   return transact(context, async (work) => {
-    await work.db.updateTable('users').set(values).where('id', '=', id).execute();
+    await updateUser(work.db, id, values);
     restand(work, id);
-    work.publish({ kind: 'users', userIds: [id], event: { type: 'account.changed' } });
+    tellUsers(work, [id], { type: 'account.changed' });
   });
 }
 

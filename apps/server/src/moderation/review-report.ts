@@ -1,6 +1,6 @@
 import { reviewReport, startingAvatar, type ReportAction } from '@crowd/core';
 import type { Updateable } from 'kysely';
-import type { UserRow } from '../accounts/users';
+import { updateUser, type UserRow } from '../accounts/users';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Tables } from '../db/tables';
@@ -36,7 +36,7 @@ async function impose(
 ): Promise<void> {
   const { db } = work;
   const columns = columnsFor(sanction, new Date(context.clock.now()));
-  await db.updateTable('users').set(columns).where('id', '=', subject.id).execute();
+  await updateUser(db, subject.id, columns);
   const title = TITLES[sanction];
 
   if (sanction === 'suspend') {

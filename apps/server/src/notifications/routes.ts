@@ -1,6 +1,6 @@
 import { INBOX_SIZE, listNotifications, markNotificationsRead, registerForPush } from '@crowd/core';
 import { sql } from 'kysely';
-import { sessionEnded } from '../accounts/users';
+import { updateUser } from '../accounts/users';
 import { route, type Route } from '../http/route';
 
 const list = route(listNotifications, async ({ context, userId }) => {
@@ -21,13 +21,7 @@ const markRead = route(markNotificationsRead, async ({ context, userId, body }) 
 
 const register = route(registerForPush, async ({ context, userId }) => {
   const pushToken = await context.push.register();
-  await context.db
-    .updateTable('users')
-    .set({ pushToken })
-    .where('id', '=', userId)
-    .where('deletionRequestedAt', 'is', null)
-    .returning('id')
-    .executeTakeFirstOrThrow(sessionEnded);
+  await updateUser(context.db, userId, { pushToken });
   return { pushToken };
 });
 

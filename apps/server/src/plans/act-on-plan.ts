@@ -15,7 +15,7 @@ import { applyToPlan } from './apply-to-plan';
 import { loadCast, presentPlan } from './cast';
 import { lockPlans } from './plan-store';
 
-export interface OpenedPlan {
+interface OpenedPlan {
   state: PlanState;
   /** Decide every refusal from this, or the refusal could tell the caller what they may not know. */
   seen: Plan;

@@ -7,7 +7,7 @@ import {
   type TieBetween,
 } from '@crowd/core';
 import { sql } from 'kysely';
-import { PERSON_COLUMNS, toPerson } from '../accounts/users';
+import { loadPeople } from '../accounts/users';
 import type { Db } from '../db/open';
 import { loadTies } from '../friends/ties';
 import { SUMMARY_COLUMNS, toPlaceSummary } from '../places/place-views';
@@ -23,18 +23,13 @@ export interface Cast {
 export async function loadCast(db: Db, plans: PlanState[], now: number): Promise<Cast> {
   const userIds = [...new Set(plans.flatMap(({ members }) => members.map(({ userId }) => userId)))];
   const placeIds = plans.flatMap((plan) => plan.placeIds);
-  const people = await db
-    .selectFrom('users')
-    .select(PERSON_COLUMNS)
-    .where(sql<boolean>`id = any(${userIds})`)
-    .execute();
   const places = await db
     .selectFrom('places')
     .select(SUMMARY_COLUMNS)
     .where(sql<boolean>`id = any(${placeIds})`)
     .execute();
   return {
-    people: new Map(people.map((row) => [row.id, toPerson(row)])),
+    people: await loadPeople(db, userIds),
     places: new Map(places.map((row) => [row.id, toPlaceSummary(row, now)])),
     tieBetween: await loadTies(db, userIds),
     now,

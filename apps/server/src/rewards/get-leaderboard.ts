@@ -1,6 +1,6 @@
 import { BOARD_ROWS, boardCutOff, getLeaderboard, type BoardRow } from '@crowd/core';
 import { sql } from 'kysely';
-import { loadUser, PERSON_COLUMNS, toPerson } from '../accounts/users';
+import { loadPeople, loadUser } from '../accounts/users';
 import { blockedWith } from '../friends/ties';
 import { route } from '../http/route';
 import { liveStanding } from './standings';
@@ -25,14 +25,10 @@ export default route(getLeaderboard, async ({ context, userId, query: { city, pe
 
   const shown = top.slice(0, BOARD_ROWS);
   const ids = shown.map((standing) => standing.userId);
-  const people = await db
-    .selectFrom('users')
-    .select(PERSON_COLUMNS)
-    .where(({ eb, fn, val }) => eb('id', '=', fn.any(val(ids))))
-    .execute();
+  const people = await loadPeople(db, ids);
   const rows = shown.flatMap((standing, index): BoardRow[] => {
-    const person = people.find(({ id }) => id === standing.userId);
-    return person ? [{ ...toPerson(person), rank: index + 1, xp: standing[period] }] : [];
+    const person = people.get(standing.userId);
+    return person ? [{ ...person, rank: index + 1, xp: standing[period] }] : [];
   });
 
   return {

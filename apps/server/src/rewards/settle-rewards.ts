@@ -3,6 +3,7 @@ import { sql, type Insertable } from 'kysely';
 import type { Db } from '../db/open';
 import type { Tables } from '../db/tables';
 import type { Work } from '../db/transact';
+import { tellUsers } from '../notifications/tell-users';
 
 async function reworkBadges(db: Db, userId: string): Promise<void> {
   const scans = await db
@@ -43,5 +44,5 @@ export async function settleRewards(work: Work, userId: string, xpChange: number
   const kept = accessoriesAmong(avatarAccessories).filter((worn) => isUnlocked(worn, xp));
   await user.set({ avatarAccessories: kept.map(({ id }) => id) }).execute();
   await reworkBadges(work.db, userId);
-  work.publish({ kind: 'users', userIds: [userId], event: { type: 'account.changed' } });
+  tellUsers(work, [userId], { type: 'account.changed' });
 }

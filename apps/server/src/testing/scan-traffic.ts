@@ -5,7 +5,7 @@ import type { TestUser } from './test-user';
 
 const AT_ONCE = 8;
 
-export interface ScanTraffic {
+interface ScanTraffic {
   /** Ids of the scans that were answered 201. */
   acknowledged: string[];
   /** Every other answer. Requests that got none are left out. */

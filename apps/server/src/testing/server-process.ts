@@ -11,7 +11,7 @@ function spawnNode(args: string[], env: Environment): ChildProcessWithoutNullStr
   return spawn(process.execPath, args, { env: { ...process.env, PORT: '0', ...env } });
 }
 
-export interface CommandResult {
+interface CommandResult {
   exitCode: number;
   stdout: string;
   stderr: string;

@@ -12,7 +12,7 @@ export const emailSchema = z
   .regex(z.regexes.email, 'Enter an e-mail address like name@example.com');
 
 /** Any other wrong code is "not valid" too, so its form is not checked here. */
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(64)
   .overwrite((pasted) => pasted.replace(/[\s-]/g, ''));
@@ -32,7 +32,7 @@ export const birthDateSchema = z.iso
   .date('Enter a real date, as YYYY-MM-DD')
   .refine((date) => date >= '1900', 'Check the year');
 
-export const avatarSchema = z.object({
+const avatarSchema = z.object({
   pixels: z.string(),
   accessories: z.array(z.string()),
   updatedAt: timeSchema,

@@ -56,7 +56,7 @@ export const listPlaces = endpoint({
   reply: z.object({ places: z.array(placeSummarySchema), asOf: timeSchema }),
 });
 
-export const placePageSchema = z.object({
+const placePageSchema = z.object({
   place: placeSchema,
   evidence: z.object({
     /** How many counts stand behind the level. */

@@ -8,7 +8,6 @@ import { placeSchema } from './places';
 const COUNT_RANGE = `Give a whole number from 0 to ${MAX_COUNT}`;
 
 export const badgeSchema = z.object({ id: z.enum(BADGE_IDS), name: z.string(), rule: z.string() });
-export type Badge = z.infer<typeof badgeSchema>;
 
 /** With the same key, a repeated request gets the first one's result and changes nothing. */
 export const idempotencyHeaders = z.object({
@@ -18,7 +17,7 @@ export const idempotencyHeaders = z.object({
     .optional(),
 });
 
-export const scanResultSchema = z.object({
+const scanResultSchema = z.object({
   scan: z.object({
     id: idSchema,
     placeId: idSchema,

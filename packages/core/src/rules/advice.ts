@@ -8,7 +8,7 @@ const NOTABLE_SHARE = 0.15;
 const TOLERANCE = 1e-9;
 
 export const OUTLOOKS = ['easing', 'steady', 'building', 'no_data'] as const;
-export type Outlook = (typeof OUTLOOKS)[number];
+type Outlook = (typeof OUTLOOKS)[number];
 
 export interface Advice {
   verdict: 'go_now' | 'wait';

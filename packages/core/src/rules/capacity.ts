@@ -15,7 +15,7 @@ const CAPACITY_PERCENTILE = 95;
 const MIN_CAPACITY = 10;
 
 /** Below 20 scans the 95th percentile is just the largest count, and one person can set it. */
-export const SCANS_TO_TRUST_CAPACITY = 20;
+const SCANS_TO_TRUST_CAPACITY = 20;
 export const PEOPLE_TO_TRUST_CAPACITY = 3;
 
 /** `counts` are the accepted counts inside the capacity window, in any order. Null if too few. */

@@ -52,7 +52,7 @@ export function compareWithUsual(
   return USUAL_COMPARISONS[1 - compare(place.medianCount, usual.avgCount, place.capacity)] ?? null;
 }
 
-export interface BestTime {
+interface BestTime {
   /** The start of the hour. */
   at: number;
   avgCount: number;

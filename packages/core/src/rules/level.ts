@@ -12,7 +12,7 @@ export const LEVEL_LIFETIME = 45 * MINUTE;
 const FILLING_FROM_PERCENT = 40;
 const PACKED_ABOVE_PERCENT = 75;
 const PEOPLE_PER_PARTY_PIXEL = 5;
-export const MAX_PARTY_PIXELS = 40;
+const MAX_PARTY_PIXELS = 40;
 
 /** An accepted count. Lists of them run oldest first. */
 export interface TimedCount {

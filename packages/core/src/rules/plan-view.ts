@@ -4,9 +4,9 @@ import { isInPlan, memberOf, PLAN_LIFETIME, type MemberState, type PlanState } f
 export type Tie = 'friends' | 'blocked' | 'none';
 export type TieBetween = (one: string, other: string) => Tie;
 
-export type MemberView = Omit<PlanMember, 'person'>;
+type MemberView = Omit<PlanMember, 'person'>;
 /** A plan as the API gives it, before people and places are filled in. */
-export type PlanView = Omit<Plan, 'members' | 'places'> & { members: MemberView[] };
+type PlanView = Omit<Plan, 'members' | 'places'> & { members: MemberView[] };
 
 const iso = (at: number): string => new Date(at).toISOString();
 

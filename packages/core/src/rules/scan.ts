@@ -22,7 +22,7 @@ export interface OwnScan {
   at: number;
 }
 
-export interface ScanLimit {
+interface ScanLimit {
   code: 'cooldown' | 'daily_limit';
   /** When a scan here will pass both limits. */
   retryAt: number;

@@ -4,7 +4,7 @@ import type { Level } from './level';
 /** The least time between two alerts to one person about one place. */
 export const WATCH_PAUSE = 2 * HOUR;
 
-export interface WatchHistory {
+interface WatchHistory {
   lastNotifiedLevel: Level;
   lastNotifiedAt: number | null;
 }

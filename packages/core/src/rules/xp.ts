@@ -1,7 +1,7 @@
 import { HOUR } from '../time';
 
 export const SCAN_XP = 10;
-export const BONUS_XP = 5;
+const BONUS_XP = 5;
 /** The bonus goes to whoever refreshes a place that nobody has counted for this long. */
 export const BONUS_AFTER = 2 * HOUR;
 export const XP_PER_LEVEL = 100;
