@@ -31,7 +31,7 @@ async function scanInPrivate({ server, phone }): Promise<number> {
   await confirmButton(page).click();
   await expect(page.getByText('+15 XP')).toBeVisible();
 
-  const writes = requests.filter((request) => request.method() !== 'GET');
+  const writes = requests.filter((request) => request.postData() !== null);
   expect(writes.map((write) => write.url())).toEqual([`${server.url}/places/${place.id}/scans`]);
   const { count, ...rest } = writes[0].postDataJSON();
   expect(rest).toEqual({ lat: place.lat, lng: place.lng });

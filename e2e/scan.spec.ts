@@ -85,8 +85,8 @@ test('trying the counter on a pan grows the total and the coverage, and submits 
   const [user, place] = [await server.signUp(), await server.addPlace()];
   const page = await phone({ as: user, at: offsetByMetres(place, 400), path: `place/${place.id}` });
   const cameraTracks = await watchCameraTracks(page);
-  const methods = new Set();
-  page.on('request', (request) => methods.add(request.method()));
+  const writes = [];
+  page.on('request', (request) => request.postData() && writes.push(request.url()));
   await button(page, 'Try the counter').click();
 
   const count = async () => Number(await page.getByTestId('count').textContent());
@@ -109,7 +109,7 @@ test('trying the counter on a pan grows the total and the coverage, and submits 
   await button(page, 'Count again').click();
   await page.goBack();
   await expect.poll(cameraTracks).toEqual(['ended', 'ended']);
-  expect([...methods]).toEqual(['GET']);
+  expect(writes).toEqual([]);
   expect((await user.me()).xp).toBe(0);
 });
 

@@ -1,4 +1,3 @@
-import { describePeople } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -46,7 +45,7 @@ export function HeldCount(props: { review: Review; onRestart?: () => void }): Re
       <CountedCrowd count={parseCount(review.typed) ?? count} tint={colour.text} />
       <View role="status">
         <AppText size="lead" centred>
-          {`The camera saw ${atLeast ? 'at least' : 'about'} ${describePeople(count)}`}
+          {`The camera saw ${atLeast ? 'at least' : 'about'} ${count}`}
         </AppText>
         <AppText size="small" tone="muted" centred>
           {describeEnd(review)}

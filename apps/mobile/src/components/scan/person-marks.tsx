@@ -1,18 +1,17 @@
+import type { Rect } from '@crowd/counter';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, corner } from '@/constants/theme';
-import { MARK_FRAMES, type Mark } from '@/lib/scan/marks';
 
 const percent = (fraction: number): `${number}%` => `${fraction * 100}%`;
 
-export function PersonMarks({ marks }: { marks: Mark[] }): ReactNode {
-  return marks.map(({ x, y, width, height, age }, index) => (
+export function PersonMarks({ marks }: { marks: Rect[] }): ReactNode {
+  return marks.map(({ x, y, width, height }, index) => (
     <View
       key={index}
       testID="person-mark"
       style={[
         styles.mark,
-        { opacity: 1 - age / (MARK_FRAMES + 1) },
         { left: percent(x), top: percent(y), width: percent(width), height: percent(height) },
       ]}
     />

@@ -40,7 +40,7 @@ function Picture({ flow, dispatch }: FlowProps): ReactElement {
   return (
     <>
       <LiveCamera report={dispatch}>
-        {counting && <PersonMarks marks={counting.marks} />}
+        {counting && !counting.tilted && <PersonMarks marks={counting.sweep.reading.marks} />}
       </LiveCamera>
       <SweepGuide {...guidanceFor(flow)} coverage={counting?.sweep.reading.coverage ?? 0} />
     </>

@@ -1,5 +1,6 @@
 import { MIN_FRAME_GAP, type CameraFailure, type FeedEvent } from './feed';
 import { leaseCounter } from './web-counter';
+import { copyFrame, nextVideoFrame } from './web-frames';
 import { openPreview } from './web-preview';
 
 export interface PictureShape {
@@ -11,10 +12,6 @@ export interface PictureShape {
 interface Listeners {
   report: (event: FeedEvent) => void;
   onShape: (shape: PictureShape) => void;
-}
-
-function nextVideoFrame(video: HTMLVideoElement): Promise<unknown> {
-  return new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 }
 
 /** Shows the camera in `container` and counts its frames in a worker. Returns the way to stop. */
@@ -49,8 +46,7 @@ export function startWebFeed(container: HTMLElement, { report, onShape }: Listen
       const rest = new Promise((resolve) => setTimeout(resolve, MIN_FRAME_GAP));
       await nextVideoFrame(video);
       const timeMs = Date.now();
-      // Chromium announces a camera's first frame before it can copy it.
-      const picture = await createImageBitmap(video).catch(() => null);
+      const picture = await copyFrame(video);
       if (!picture) continue;
       if (!running) return picture.close();
       reply = await counter.observe(picture);

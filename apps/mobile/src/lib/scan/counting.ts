@@ -1,9 +1,8 @@
 import { SECOND } from '@crowd/core';
 import { addToSweep, NEW_SWEEP, type Estimate, type Sweep } from '@crowd/counter';
 import type { Sample } from '@/lib/camera/feed';
-import { steadyMarks, type Mark } from './marks';
 
-/** A dance floor never holds still. After this many usable frames its average is good enough. */
+/** A dance floor never holds still. After this many frames of one view, its average is good enough. */
 const FRAMES_TO_GIVE_UP_SETTLING = 40;
 /** At this pace a sweep of one room would take minutes. */
 const SLOW_FRAME = 3 * SECOND;
@@ -14,7 +13,6 @@ const SLOW_FRAMES_TO_STOP = 3;
 export interface Counting {
   phase: 'counting';
   sweep: Sweep;
-  marks: Mark[];
   /** The last estimate that settled, until the total moves out of its range. */
   settledOn: Estimate | null;
   unsettledFrames: number;
@@ -27,7 +25,6 @@ export interface Counting {
 export const NEW_COUNTING: Counting = {
   phase: 'counting',
   sweep: NEW_SWEEP,
-  marks: [],
   settledOn: null,
   unsettledFrames: 0,
   slowFrames: 0,
@@ -44,16 +41,16 @@ export function addSample(counting: Counting, { observation, timeMs, pose }: Sam
     tilted: pose?.upright === false,
   };
   // Whatever a lowered phone sees would be averaged into the room's count.
-  if (timed.tilted) return { ...timed, marks: [] };
+  if (timed.tilted) return timed;
 
   const moment = { timeMs, headingDegrees: pose?.headingDegrees };
   const sweep = addToSweep(counting.sweep, observation, moment);
-  const { estimate, settled, hint, coverage, marks } = sweep.reading;
+  const { estimate, settled, hint, coverage } = sweep.reading;
   const isMoving = hint !== null || coverage > counting.sweep.reading.coverage;
-  const swept = { ...timed, sweep, marks: steadyMarks(isMoving ? [] : counting.marks, marks) };
+  const swept = { ...timed, sweep };
   if (!estimate) return swept;
 
-  const unsettledFrames = counting.unsettledFrames + (hint ? 0 : 1);
+  const unsettledFrames = isMoving ? 0 : counting.unsettledFrames + 1;
   if (settled || unsettledFrames >= FRAMES_TO_GIVE_UP_SETTLING) {
     return { ...swept, settledOn: estimate, unsettledFrames: 0 };
   }
