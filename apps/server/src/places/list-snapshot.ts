@@ -12,7 +12,7 @@ const ENCODERS = {
   identity: async (body: Buffer) => body,
 };
 
-export type Encoding = keyof typeof ENCODERS;
+type Encoding = keyof typeof ENCODERS;
 export const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
 
 /** A city's list at one moment, serialised once and compressed at most once per encoding. */

@@ -27,7 +27,7 @@ export const SUMMARY_COLUMNS = [
   'places.lastCountAt',
 ] as const;
 
-export type SummaryRow = Pick<PlaceRow, keyof PlaceSummary>;
+type SummaryRow = Pick<PlaceRow, keyof PlaceSummary>;
 
 export function toPlaceLevel(row: Pick<PlaceRow, keyof PlaceLevel>): PlaceLevel {
   const { id, version, level, medianCount, lastCount, lastCountAt } = row;

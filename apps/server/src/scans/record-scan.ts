@@ -22,7 +22,7 @@ import { refuseInvalidScan } from './refuse-scan';
 import { resultOfEarlierScan } from './repeat-scan';
 import { lockScannerAndPlace, readScanFacts, type Scanner } from './scan-facts';
 
-export interface NewScan extends LatLng {
+interface NewScan extends LatLng {
   placeId: string;
   count: number;
   idempotencyKey?: string;
@@ -39,7 +39,9 @@ export function recordScan(context: Context, scanner: Scanner, scan: NewScan): P
     const now = context.clock.now();
     const facts = await readScanFacts(work.db, scanner, placeId, idempotencyKey, now);
     const { history, repeatOf } = facts;
-    if (repeatOf) return resultOfEarlierScan(work.db, repeatOf, { place: stored, count, now });
+    if (repeatOf) {
+      return resultOfEarlierScan(work.db, repeatOf, { userId, place: stored, count, now });
+    }
     refuseInvalidScan(stored, scan, facts.ownScans, now);
 
     const id = newId();
@@ -53,7 +55,7 @@ export function recordScan(context: Context, scanner: Scanner, scan: NewScan): P
       values (${id}, ${placeId}, ${userId}, ${count}, ${lat}, ${lng}, ${createdAt},
         ${idempotencyKey}, ${xpGained}, ${flagged ? 'flagged' : 'accepted'},
         ${flagged || isUnusual(count, capacityOf(before))}, ${flagged ? null : createdAt})`);
-    const receipt = { id, placeId, count, createdAt: createdAt.toISOString(), flagged };
+    const receipt = { id, placeId, userId, count, createdAt: createdAt.toISOString(), flagged };
     if (flagged) return { scan: receipt, xpGained, badges: [], place: toPlace(stored, now) };
 
     const sample = { count, at: now };

@@ -7,9 +7,10 @@ import { toPlace, type PlaceRow } from '../places/place-views';
 export async function resultOfEarlierScan(
   db: Db,
   scanId: string,
-  retry: { place: PlaceRow; count: number; now: number },
+  retry: { userId: string; place: PlaceRow; count: number; now: number },
 ): Promise<ScanResult> {
-  const { id, placeId, count, createdAt, status, xp, userId } = await db
+  const { userId } = retry;
+  const { id, placeId, count, createdAt, status, xp } = await db
     .selectFrom('scans')
     .selectAll()
     .where('id', '=', scanId)
@@ -23,8 +24,9 @@ export async function resultOfEarlierScan(
     .where('userId', '=', userId)
     .where('scanId', '=', id)
     .execute();
+  const flagged = status === 'flagged';
   return {
-    scan: { id, placeId, count, createdAt: createdAt.toISOString(), flagged: status === 'flagged' },
+    scan: { id, placeId, userId, count, createdAt: createdAt.toISOString(), flagged },
     xpGained: xp,
     badges: badges.map(({ badgeId }) => BADGES[badgeId]),
     place: toPlace(retry.place, retry.now),

@@ -13,7 +13,7 @@ export interface Scanner {
   email: string;
 }
 
-export interface ScanFacts {
+interface ScanFacts {
   history: CountHistory;
   ownScans: OwnScan[];
   profileHour: ProfileHour | null;
@@ -32,7 +32,9 @@ export async function lockScannerAndPlace(
 ): Promise<PlaceRow> {
   const { rows } = await sql<PlaceRow | { id: null }>`
     with scanner as materialized (
-      select from users where id = ${userId} and deletion_requested_at is null for no key update)
+      select from users
+      where id = ${userId} and deletion_requested_at is null and suspended_at is null
+      for no key update)
     select place.* from scanner
     left join lateral (select * from places where id = ${placeId} for no key update) as place on true
   `.execute(db);

@@ -21,6 +21,7 @@ const scanResultSchema = z.object({
   scan: z.object({
     id: idSchema,
     placeId: idSchema,
+    userId: idSchema,
     count: z.int(),
     createdAt: timeSchema,
     flagged: z.boolean(),
