@@ -58,7 +58,6 @@ test('a scan colours a second person’s pin, which then fades and turns grey by
   await expect(painted(pin(page, /^Test Café/), FADED_AMBER)).toBeVisible();
   await expect(row(page, /^Test Café/)).toContainText('31 min ago');
   await page.context().setOffline(true);
-  await server.stop();
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 14 * MINUTE);
   await expect(pin(page, 'Test Café, Café, No recent count')).toBeVisible();
   await expect(pin(page, 'Test Club, Party, No recent count')).toBeVisible();

@@ -7,18 +7,26 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { watchConnection } from '@/api/connection';
 import { watchForeground } from '@/lib/foreground';
+import { restoreCityList } from '@/queries/city-places';
 import { startClock, tickClock } from '@/stores/clock';
-import { restoreSession } from '@/stores/session';
+import { restoreSession, useSession } from '@/stores/session';
+import { useViewing } from '@/stores/viewing';
 
 void SplashScreen.preventAutoHideAsync();
 
 let starting: Promise<void> | undefined;
 
+/** With the saved places in hand, Explore's first frame is its list and not a skeleton. */
+async function restoreAccount(): Promise<void> {
+  await restoreSession();
+  if (useSession.getState().user) await restoreCityList(useViewing.getState().city);
+}
+
 async function start(): Promise<void> {
   // With a font missing the app is plainer, but it still opens.
   await Promise.allSettled([
     Font.loadAsync({ ComicRelief_400Regular, ComicRelief_700Bold, ...Ionicons.font }),
-    restoreSession(),
+    restoreAccount(),
     startClock(),
   ]);
   watchConnection();

@@ -1,5 +1,5 @@
 import { CITIES, distanceMetres } from '@crowd/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { nearestFirst } from './nearest';
 import { originIn } from './origin';
 import { pick } from './shown-places';

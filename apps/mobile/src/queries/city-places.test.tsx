@@ -6,7 +6,7 @@ import { emitServerEvent } from '@/api/server-events';
 import { saveCityList } from '@/lib/saved-city-list';
 import { counted, listedPlace } from '@/lib/testing/listed-place';
 import { cache } from './cache';
-import { useCityListEvents, useCityPlaces } from './city-places';
+import { restoreCityList, useCityListEvents, useCityPlaces } from './city-places';
 
 const mockCalls = [];
 jest.mock('axios', () => ({
@@ -79,8 +79,9 @@ test('an event replaces only its own place, and an older event changes nothing',
 
 test('the saved copy shows first, and a 304 keeps it and renews its date', async () => {
   await save([cafe]);
+  await restoreCityList('BLR');
   const list = open();
-  await waitFor(() => expect(list.current).toMatchObject({ asOf: EARLIER, isFromDisk: true }));
+  expect(list.current).toMatchObject({ asOf: EARLIER, isFromDisk: true });
   const call = await nextCall();
   expect(call.config.headers['If-None-Match']).toBe('W/"saved"');
 

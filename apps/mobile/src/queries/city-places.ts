@@ -28,17 +28,18 @@ function amend(city: City, change: (list: CityList) => CityList): void {
 }
 
 /** Shows the saved copy while the server is asked, and for as long as it cannot be reached. */
-async function restore(city: City): Promise<void> {
+export async function restoreCityList(city: City): Promise<void> {
   const saved = await readCityList(city);
-  const query = queryOf(city);
-  if (saved && query && !query.state.data) {
-    query.setState({ data: withLevels(saved, heard), status: 'success' });
-  }
+  const query = cache
+    .getQueryCache()
+    .build<CityList>(cache, { queryKey: cacheKeys.cityPlaces(city) });
+  if (!saved || query.state.data) return;
+  query.setState({ data: withLevels(saved, heard), status: 'success', isInvalidated: true });
 }
 
 async function fetchList(city: City, signal: AbortSignal): Promise<CityList> {
   const startedAt = serverNow();
-  if (!queryOf(city)?.state.data) await restore(city);
+  if (!queryOf(city)?.state.data) await restoreCityList(city);
   const etag = queryOf(city)?.state.data?.etag ?? undefined;
   const { status, data, headers } = await exchange(listPlaces, { query: { city }, etag, signal });
 

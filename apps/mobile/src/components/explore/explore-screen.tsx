@@ -52,13 +52,13 @@ function CityScreen({ city }: { city: City }): ReactElement {
   const [headerHeight, setHeaderHeight] = useState(LEAST_HEADER_HEIGHT);
   const { frame, heights } = useLayout(headerHeight, stop);
   const aim = useMapAim(explored, uncoveredSize({ ...frame, bottom: heights.half }));
-  // At launch the list is painted first, and the map a moment later.
-  const hasMap = useDeferredValue(!query.isPending, false);
+  // The list is painted first and the map a moment later, at launch and after each change.
+  const mapped = useDeferredValue(query.isPending ? null : explored, null);
   const isSearching = typed !== null;
 
   return (
     <View style={layout.screen}>
-      {hasMap && <MapStage explored={explored} frame={frame} aim={aim} />}
+      {mapped && <MapStage explored={mapped} frame={frame} aim={aim} />}
       <ExploreHeader city={city} typed={typed} onType={setTyped} onHeight={setHeaderHeight} />
       {!isSearching && <CityOffer city={city} position={position} top={frame.top} />}
       <ListSheet

@@ -15,7 +15,7 @@ import type { ExploredCity } from './use-explored-city';
 import type { MapAim } from './use-map-aim';
 
 /** Pins are drawn this far beyond the uncovered map, in points, ready for a pan. */
-const PIN_MARGIN = 40;
+const PIN_MARGIN = 24;
 /** A group that zooming would not break up is offered as a list. */
 const SAME_BUILDING_ZOOM = MAX_ZOOM - 0.25;
 const NEAREST_MATCHES = 5;

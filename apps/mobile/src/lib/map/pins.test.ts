@@ -1,5 +1,5 @@
 import { CITIES, MINUTE } from '@crowd/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mapColour } from '@/constants/map';
 import { lastAgeing } from '../shown-places';
 import { counted, listedPlace, NOW } from '../testing/listed-place';
