@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { readPicture } from '@crowd/counter/node';
-import { button, confirmButton, expect, storedBy, test } from './support/scan';
+import { button, confirmButton, expect, isWrite, storedBy, test } from './support/scan';
 
 /** A dinner, from the COCO data set, with its label. */
 const PHOTO = { file: 'coco_000000166918.jpg', people: 13 };
@@ -31,7 +31,7 @@ async function scanInPrivate({ server, phone }): Promise<number> {
   await confirmButton(page).click();
   await expect(page.getByText('+15 XP')).toBeVisible();
 
-  const writes = requests.filter((request) => request.postData() !== null);
+  const writes = requests.filter(isWrite);
   expect(writes.map((write) => write.url())).toEqual([`${server.url}/places/${place.id}/scans`]);
   const { count, ...rest } = writes[0].postDataJSON();
   expect(rest).toEqual({ lat: place.lat, lng: place.lng });

@@ -2,7 +2,15 @@ import { offsetByMetres } from '@crowd/core';
 import { drawRoom, simulatePan } from '@crowd/counter/testing';
 import { expectAccessible } from './support/accessibility';
 import { walkTo } from './support/phone';
-import { button, confirmButton, countField, expect, test, watchCameraTracks } from './support/scan';
+import {
+  button,
+  confirmButton,
+  countField,
+  expect,
+  isWrite,
+  test,
+  watchCameraTracks,
+} from './support/scan';
 
 const SMALL = { width: 320, height: 568 };
 
@@ -86,7 +94,7 @@ test('trying the counter on a pan grows the total and the coverage, and submits 
   const page = await phone({ as: user, at: offsetByMetres(place, 400), path: `place/${place.id}` });
   const cameraTracks = await watchCameraTracks(page);
   const writes = [];
-  page.on('request', (request) => request.postData() && writes.push(request.url()));
+  page.on('request', (request) => isWrite(request) && writes.push(request.url()));
   await button(page, 'Try the counter').click();
 
   const count = async () => Number(await page.getByTestId('count').textContent());

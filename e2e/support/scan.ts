@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Pixels } from '@crowd/counter';
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Request } from '@playwright/test';
 import { withCamera, writeCameraFile } from './camera';
 import { drawRoom } from '@crowd/counter/testing';
 import { test as base, expect } from './fixtures';
@@ -36,6 +36,10 @@ export const button = (page: Page, name: string): Locator =>
 export const countField = (page: Page): Locator => page.getByLabel('People counted');
 export const confirmButton = (page: Page): Locator =>
   page.getByRole('button', { name: /^Confirm for / });
+
+/** Anything but a read. The app registers for push as it starts, which may be a moment late. */
+export const isWrite = (request: Request): boolean =>
+  request.method() !== 'GET' && !request.url().endsWith('/me/push-token');
 
 /** From now on, tells the state of every camera track that the page has opened. */
 export async function watchCameraTracks(page: Page): Promise<() => Promise<string[]>> {
