@@ -107,7 +107,7 @@ test('acceptance 12: in airplane mode cached places show their age, and Scan rep
 
   await page.unroute(isServer);
   await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect(page.getByText('Nearest to the city centre first')).toBeVisible();
+  await expect(page.getByText('From the city centre')).toBeVisible();
   await expect(row(page, /No recent count/).first()).toBeVisible();
 });
 
@@ -179,7 +179,7 @@ test('the city can be switched by hand, and is offered to someone who has travel
   phone,
 }) => {
   const page = await phone({ as: await server.signUp(), viewport: SMALL_PHONE });
-  await expect(page.getByText('Nearest to the city centre first')).toBeVisible();
+  await expect(page.getByText('From the city centre')).toBeVisible();
   await button(page, 'Bengaluru, change city').click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Gurgaon' }).click();
@@ -199,7 +199,7 @@ test('the city can be switched by hand, and is offered to someone who has travel
   await walkTo(page, CITIES.GOA.centre);
   await page.reload();
   await expect(page.getByText('You’re in Goa')).toBeVisible();
-  await expect(page.getByText('Nearest to the city centre first')).toBeVisible();
+  await expect(page.getByText('From the city centre')).toBeVisible();
   await button(page, 'Switch to Goa').click();
   await expect(page.getByText('Nearest to you first')).toBeVisible();
 

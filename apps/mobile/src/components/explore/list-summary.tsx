@@ -31,7 +31,7 @@ export function ListSummary({ explored, query }: Props): ReactElement {
   const total = `${describeNumber(shown.length)} ${shown.length === 1 ? 'place' : 'places'}`;
   const live = liveCount > 0 ? `${describeNumber(liveCount)} live` : 'none live';
   const doubt = !online ? 'Offline' : error ? 'Not updated' : list?.isFromDisk ? 'Updating' : null;
-  const order = origin.isUser ? 'Nearest to you first' : 'Nearest to the city centre first';
+  const order = origin.isUser ? 'Nearest to you first' : 'From the city centre';
   const dated = list && doubt && `${doubt} · as of ${describeMoment(Date.parse(list.asOf), now)}`;
   return (
     <>

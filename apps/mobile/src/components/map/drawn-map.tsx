@@ -70,7 +70,7 @@ export function DrawnMap(props: MapProps): ReactElement {
                   key={pin.id}
                   art={pin.art}
                   label={pin.label}
-                  level={pin.level}
+                  tint={pin.tint}
                   layer={pin.layer}
                   {...spot(pin)}
                 />

@@ -1,24 +1,22 @@
-import type { KnownLevel } from '@crowd/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { LEVEL_LOOKS } from '@/constants/levels';
 import type { PinArt } from '@/lib/map/pin-art';
 import { pathOf } from '@/lib/map/pixel-shapes';
 
 interface Props {
   art: PinArt;
   label: string;
-  level?: KnownLevel | null;
+  tint?: string | null;
   layer?: number;
   left: number;
   top: number;
 }
 
 /** The map finds the pin under a tap; the list is the way in by keyboard. */
-export function DrawnPin({ art, label, level, layer, left, top }: Props): ReactElement {
+export function DrawnPin({ art, label, tint, layer, left, top }: Props): ReactElement {
   const [x, y, width, height] = art.frame;
-  const glow = level && { boxShadow: `0 0 26px 16px ${LEVEL_LOOKS[level].colour}59` };
+  const glow = tint && { boxShadow: `0 0 26px 16px ${tint}59` };
   return (
     <View
       accessible

@@ -2,13 +2,15 @@ import { isWithin, type Bounds, type Point } from './camera';
 import type { CityShapes } from './city-shapes';
 import { USER_ART } from './pin-art';
 import type { Pin } from './pins';
-import type { Rect } from './pixel-shapes';
+import { grown, type Rect } from './pixel-shapes';
 import type { Ring } from './rings';
 
 /** From these zooms there is room for the lesser areas' names, and for grey places' names. */
 const LESSER_AREAS_ZOOM = 11.5;
 const PLACE_NAMES_ZOOM = 14.5;
 export const LABEL_HEIGHT = 18;
+/** Packed edge to edge, the lesser areas' names would drown the pins. */
+const AREA_SPACING = 22;
 const WIDEST_NAME = 124;
 /** Generous for the typeface: text cannot be measured before it is drawn. */
 const LETTER_WIDTH = { district: 10.5, area: 7.2, ring: 7, place: 7, live: 7.4 };
@@ -64,13 +66,13 @@ export function labelsFor(
     const rect: Rect = [at.x * scale - width / 2, at.y * scale + drop, width, LABEL_HEIGHT];
     const isClear = rect[1] > bounds.top * scale && rect[1] + LABEL_HEIGHT < bounds.bottom * scale;
     if (!isClear || taken.some((other) => overlaps(rect, other))) return false;
-    taken.push(rect);
+    taken.push(kind === 'area' ? grown(rect, AREA_SPACING) : rect);
     labels.push({ key, text, kind, width, drop, at });
     return true;
   };
   const namePins = (kind: 'live' | 'place'): void => {
     for (const pin of pins) {
-      if (!pin.name || Boolean(pin.level) !== (kind === 'live')) continue;
+      if (!pin.name || Boolean(pin.tint) !== (kind === 'live')) continue;
       place(pin.id, pin.name, kind, pin, pin.art.frame[1] + pin.art.frame[3] + 0.5);
     }
   };

@@ -23,9 +23,9 @@ interface LiveLook {
   faded: boolean;
   /** Party pixels. */
   figures: number;
-  /** How many more places the pin stands for, and the levels of the live ones. */
+  /** How many more places the pin stands for, and the colours of the live ones. */
   others: number;
-  behind: KnownLevel[];
+  behind: string[];
 }
 
 export type PinLook = LiveLook | { kind: 'grey'; of: Category } | { kind: 'group'; size: number };
@@ -103,12 +103,12 @@ function livePlace({ level, count, faded, figures, others, behind }: LiveLook): 
   const bars = [4, 8, 12].map((tall, bar): Rect => [left + 7 + bar * 6, baseline - tall, 4, tall]);
   const lit = LEVEL_LOOKS[level].bars;
 
-  const cards = behind.flatMap((other, at): Layer[] => {
+  const cards = behind.flatMap((tint, at): Layer[] => {
     const rise = (behind.length - at) * 2 * PIXEL;
     const card: Rect = [left + rise, BUBBLE_TOP - rise, width - 2 * rise, BUBBLE_HEIGHT];
     return [
       [colour.base, box(grown(card, 1))],
-      [LEVEL_LOOKS[other].colour, box(card)],
+      [tint, box(card)],
     ];
   });
   const more = `+${short(others)}`;

@@ -1,4 +1,5 @@
-import { freshnessOfPlace, partyPixels, type KnownLevel, type PlaceSummary } from '@crowd/core';
+import { freshnessOfPlace, partyPixels, type PlaceSummary } from '@crowd/core';
+import { mapColour } from '@/constants/map';
 import { TAP_SIZE } from '@/constants/theme';
 import { describePlace } from '../place-words';
 import { isLive, type LivePlace } from '../shown-places';
@@ -8,6 +9,8 @@ import { artFor, type PinArt, type PinLook } from './pin-art';
 import { grown } from './pixel-shapes';
 
 const [GREY_LAYER, CROWD_LAYER, LIVE_LAYER] = [1, 2, 3];
+/** A taller stack of colours would reach the pin above. */
+const MOST_BEHIND = 3;
 
 /** What either map draws for one place or one group of them. */
 export interface Pin extends Cluster {
@@ -18,10 +21,15 @@ export interface Pin extends Cluster {
   label: string;
   /** The name of the place that the pin shows; null for a grey group. */
   name: string | null;
-  /** Null for a grey pin. */
-  level: KnownLevel | null;
+  /** The colour of its level; null for a grey pin. */
+  tint: string | null;
   /** Higher is drawn on top: live over grey, and a party's crowd under other live pins. */
   layer: number;
+}
+
+function tintOf(place: LivePlace, now: number): string {
+  const isFaded = freshnessOfPlace(place, now) === 'faded';
+  return mapColour.pins[place.level][isFaded ? 'faded' : 'fresh'].fill;
 }
 
 function lookOf(first: PlaceSummary, size: number, live: LivePlace[], now: number): PinLook {
@@ -34,7 +42,7 @@ function lookOf(first: PlaceSummary, size: number, live: LivePlace[], now: numbe
     faded: freshnessOfPlace(lead, now) === 'faded',
     figures: lead.category === 'party' ? partyPixels(lead.medianCount) : 0,
     others: size - 1,
-    behind: [...new Set(rest.map(({ level }) => level))].sort(),
+    behind: [...new Set(rest.map((other) => tintOf(other, now)))].slice(0, MOST_BEHIND),
   };
 }
 
@@ -66,7 +74,7 @@ function pinFor(cluster: Cluster, places: readonly PlaceSummary[], now: number):
     art: artFor(look),
     label: label.filter(Boolean).join(', '),
     name: shown?.name ?? null,
-    level: lead?.level ?? null,
+    tint: lead ? tintOf(lead, now) : null,
   };
 }
 
