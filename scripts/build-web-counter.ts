@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { MODELS } from '@crowd/counter';
@@ -27,5 +27,8 @@ export async function buildWebCounter(app: string, folder: string): Promise<void
     const bytes = readFileSync(file);
     writeFileSync(join(folder, basename(file)), bytes);
     writeFileSync(join(folder, `${basename(file)}.gz`), gzipSync(bytes));
+  }
+  for (const notice of ['NOTICE.md', 'LICENSE-APACHE-2.0']) {
+    copyFileSync(join(models, '..', notice), join(folder, notice));
   }
 }

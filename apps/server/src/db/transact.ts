@@ -4,7 +4,7 @@ import type { BusMessage } from '../realtime/bus';
 import { isDeadlock } from './errors';
 import type { Db } from './open';
 
-const ATTEMPTS = 3;
+const ATTEMPTS = 5;
 
 /** One transaction, with the effects that must wait for its commit. */
 export interface Work {
