@@ -65,6 +65,9 @@ function checkPermissions(): void {
   const uses = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>/g)].map(([, use]) => use);
   assert.deepEqual(uses.sort(), IOS_ASKS);
   assert.doesNotMatch(plist, /<string>location<\/string>/, 'No location in the background');
+
+  const entitlements = join(APP, 'ios/LiveVenueCrowd/LiveVenueCrowd.entitlements');
+  assert.doesNotMatch(readFileSync(entitlements, 'utf8'), /aps-environment/, 'No hosted push');
 }
 
 const madeHere = ['android', 'ios']

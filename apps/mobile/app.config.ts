@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
@@ -47,7 +48,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-asset',
     'expo-font',
-    'expo-notifications',
+    // Android draws only an icon's outline, and the app's own is a filled square.
+    ['expo-notifications', { icon: './assets/mark.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sensors', { motionPermission: MOTION_USE }],
     [
@@ -84,4 +86,9 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// expo-notifications always asks for Apple's push service, which a free Apple account cannot sign
+// for. Every notification here is local.
+export default withEntitlementsPlist(config, (entitled) => {
+  delete entitled.modResults['aps-environment'];
+  return entitled;
+});

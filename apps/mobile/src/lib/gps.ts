@@ -7,6 +7,15 @@ import type { GpsFix, LocationAccess } from './position-problems';
 const OLDEST_FIX = 15 * SECOND;
 const FIX_INTERVAL = 5 * SECOND;
 
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: FIX_INTERVAL,
+  distanceInterval: 0,
+  // Closing Android's "turn on location" dialog brings the app to the front, which starts a new
+  // watch, which would open the dialog again for ever.
+  mayShowUserSettingsDialog: false,
+};
+
 function accessFrom(permission: Location.LocationPermissionResponse): LocationAccess {
   if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'denied';
   const isRough =
@@ -25,7 +34,7 @@ export async function promptForLocation(): Promise<void> {
 /** Reports high-accuracy fixes made from now on. Returns the way to stop. */
 export function watchFixes(onFix: (fix: GpsFix) => void): () => void {
   const watching = Location.watchPositionAsync(
-    { accuracy: Location.Accuracy.Highest, timeInterval: FIX_INTERVAL, distanceInterval: 0 },
+    WATCH_OPTIONS,
     ({ coords, timestamp, mocked = false }) => {
       // A fix is stamped by the phone's clock or by the satellites', and the phone's may be fast.
       if (Math.min(Date.now(), serverNow()) - timestamp > OLDEST_FIX) return;

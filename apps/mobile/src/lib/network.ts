@@ -1,13 +1,8 @@
-import { getHealth } from '@crowd/core';
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from '@/constants/settings';
 
 /** Reports whether the device has any network. Returns the way to stop. */
 export function watchNetwork(onChange: (connected: boolean) => void): () => void {
-  // Left alone, NetInfo polls a Google host.
-  NetInfo.configure({
-    reachabilityUrl: SERVER_URL + getHealth.path,
-    reachabilityTest: async (reply) => reply.ok,
-  });
+  // Left alone, NetInfo polls a Google host. Our own requests say whether the server answers.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }

@@ -85,3 +85,10 @@ it('stands somewhere else only in the demo', async () => {
   expect(await freshPosition()).toEqual(HERE);
   setDemo(false);
 });
+
+it('never lets a watch open Android’s settings dialog, which could not be declined', async () => {
+  renderHook(usePosition);
+  await settle();
+  const [options] = Location.watchPositionAsync.mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
+});

@@ -6,7 +6,7 @@ import { FrostedPanel } from '@/components/ui/panel';
 import { Press } from '@/components/ui/press';
 import { colour, corner, DOCK_HEIGHT, layout, space } from '@/constants/theme';
 
-const SLIDE = { duration: 260, dampingRatio: 0.8 };
+const PILL_SPRING = { duration: 260, dampingRatio: 0.8 };
 
 /** The floating capsule of icons, with a white pill that slides under the chosen one. */
 export function TabDock({
@@ -55,7 +55,7 @@ export function TabDock({
 
 function SlidingPill({ width, index }: { width: number; index: number }): ReactElement {
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(index * width, SLIDE) }],
+    transform: [{ translateX: withSpring(index * width, PILL_SPRING) }],
   }));
   return <Animated.View style={[styles.pill, { width }, slide]} />;
 }

@@ -26,6 +26,8 @@ export function TextField({ label, error, hint, style, ...rest }: Props): ReactE
         keyboardAppearance="dark"
         placeholderTextColor={colour.muted}
         cursorColor={colour.action}
+        // Else on iOS a multiline field scrolls itself, not its page, and stays under the keyboard.
+        scrollEnabled={false}
         {...rest}
         style={[styles.input, { borderColor }, style]}
         onFocus={(event) => {
