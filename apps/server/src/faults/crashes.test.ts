@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startScanTraffic } from '../testing/scan-traffic';
@@ -74,9 +75,14 @@ test('SIGTERM finishes the request under way, closes sockets as going away, and 
     },
   });
   await once(slowScan, 'continue');
+  const unused = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(unused, 'connect');
+  await users[0].on(server).me();
+  const unusedClosed = once(unused, 'close');
 
   const exited = server.stop('SIGTERM');
   expect(await socket.closed).toBe(1001);
+  await unusedClosed;
   const [response] = await once(slowScan.end(JSON.stringify({ count: 9, lat, lng })), 'response');
   const [body] = await once(response, 'data');
 

@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { serveEvents } from '../realtime/events-route';
+import { drainOnClose } from './draining';
 import { MAX_BODY_BYTES, sendError } from './errors';
 import { serveOpenApi } from './openapi';
 import { createRateLimits } from './rate-limits';
@@ -22,16 +23,6 @@ function parseJsonBodies(app: FastifyInstance): void {
     if (text === '' || request.is404) return done(null, undefined);
     if (JSON_TYPE.test(request.headers['content-type'] ?? '')) return parse(request, text, done);
     done(new Refusal('unsupported_type', 'Send the body as application/json.'));
-  });
-}
-
-/** Else a keep-alive connection that was busy when closing began would hold the server open. */
-function hangUpWhileDraining(app: FastifyInstance): void {
-  let draining = false;
-  app.addHook('preClose', async () => void (draining = true));
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    if (draining) reply.header('connection', 'close');
-    done();
   });
 }
 
@@ -59,7 +50,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.setNotFoundHandler((_request, reply) => sendError(context, notFound('address'), reply));
   app.decorateRequest('session', null);
   parseJsonBodies(app);
-  hangUpWhileDraining(app);
+  drainOnClose(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
     addCommonHeaders(context, reply);

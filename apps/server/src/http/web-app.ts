@@ -34,7 +34,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
       throw new Refusal('not_found', 'The web app is not built. Run "npm run build:web".');
     }
     const path = request.params['*'];
-    if (path.includes('\0')) throw notFound('file');
+    if (path.includes('\0') || path.includes('../')) throw notFound('file');
     // The API's "no-store" would override each file's own lifetime.
     reply.removeHeader('cache-control');
     // Anything that is not a file is one of the app's own screens.
