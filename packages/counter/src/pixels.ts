@@ -82,15 +82,29 @@ export function packRgb(
   'worklet';
   const { words, wordsPerRow, width, height, red, green, blue } = picture;
   const rgb = new Uint8ClampedArray(input.width * input.height * 3).fill(PADDING_GREY);
+  // This loop is most of a frame's JavaScript on Hermes, so it is spared every step that it can be.
+  const reds = new Uint8Array(rgb.buffer);
+  const greens = reds.subarray(1);
+  const blues = reds.subarray(2);
   const step = mirrored ? -1 : 1;
   for (let y = 0; y < height; y++) {
     let from = y * wordsPerRow + (mirrored ? width - 1 : 0);
     let to = y * input.width * 3;
-    for (const rowEnd = to + width * 3; to < rowEnd; to += 3, from += step) {
-      const word = words[from]!;
-      rgb[to] = ((word >> red) & 255) * gain;
-      rgb[to + 1] = ((word >> green) & 255) * gain;
-      rgb[to + 2] = ((word >> blue) & 255) * gain;
+    const rowEnd = to + width * 3;
+    if (gain === 1) {
+      for (; to < rowEnd; to += 3, from += step) {
+        const word = words[from]!;
+        reds[to] = word >> red;
+        greens[to] = word >> green;
+        blues[to] = word >> blue;
+      }
+    } else {
+      for (; to < rowEnd; to += 3, from += step) {
+        const word = words[from]!;
+        rgb[to] = ((word >> red) & 255) * gain;
+        rgb[to + 1] = ((word >> green) & 255) * gain;
+        rgb[to + 2] = ((word >> blue) & 255) * gain;
+      }
     }
   }
   return new Uint8Array(rgb.buffer);
