@@ -63,6 +63,8 @@ test('a place is added where the user stands, and each queue can be cleared', as
   await expectAccessible(page);
   await button(page, 'Send for review').click();
   await expect(page.getByText('A moderator will review it')).toBeVisible();
+  await button(page, 'Hide message').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 
   await page.goto('moderation');
   await decide(page, 'Approve', 'It is there');
@@ -78,6 +80,7 @@ test('a place is added where the user stands, and each queue can be cleared', as
   await expectAccessible(page);
   await page.getByRole('button', { name: 'All its counts' }).click();
   await expect(page.getByText('Counted')).toHaveCount(3);
+  await expectAccessible(page);
   await decide(page, 'Void', 'Far too many');
   await expect(page.getByText('Voided', { exact: true })).toBeVisible();
   await button(page, 'Back').click();

@@ -143,9 +143,18 @@ test('an expired session leads to sign-in, where an unreachable server offers a 
 
   await test.step('a session ended on the server reaches an open app through its socket', async () => {
     const token = await page.evaluate((key) => localStorage.getItem(key), diskKeys.token);
+    await page.getByRole('checkbox', { name: 'Pub' }).click();
     await new ApiClient(server, token).post('/auth/sign-out');
     await expect(page.getByText('Your session has ended')).toBeVisible();
     await button(page, 'Back').click();
     await expect(textbox(page, 'Date of birth')).toBeVisible();
+  });
+
+  await test.step('the next person does not inherit the filters', async () => {
+    const { email } = await server.signUp();
+    await button(page, 'I have an account').click();
+    await askForCode(page, email);
+    await textbox(page, 'Code').fill(server.lastCodeFor(email));
+    await expect(page.getByRole('checkbox', { name: 'Pub' })).not.toBeChecked();
   });
 });

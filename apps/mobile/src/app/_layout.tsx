@@ -9,6 +9,7 @@ import { FailureView } from '@/components/ui/empty-view';
 import { ToastHost } from '@/components/ui/toast';
 import { STACK_OPTIONS } from '@/constants/navigation';
 import { layout } from '@/constants/theme';
+import { useCleanSlate } from '@/hooks/use-clean-slate';
 import { useStartup } from '@/hooks/use-startup';
 import { cache } from '@/queries/cache';
 import { useSession } from '@/stores/session';
@@ -16,6 +17,7 @@ import { useSession } from '@/stores/session';
 export default function RootLayout(): ReactElement | null {
   const isReady = useStartup();
   const isSignedIn = useSession((session) => session.user !== null);
+  useCleanSlate();
   if (!isReady) return null;
 
   return (
@@ -23,16 +25,17 @@ export default function RootLayout(): ReactElement | null {
       <QueryClientProvider client={cache}>
         <ThemeProvider value={DarkTheme}>
           <StatusBar style="light" />
-          <Stack screenOptions={STACK_OPTIONS}>
-            <Stack.Protected guard={isSignedIn}>
-              <Stack.Screen name="(app)" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isSignedIn}>
-              <Stack.Screen name="(entry)" />
-            </Stack.Protected>
-          </Stack>
-          <DemoMark />
-          <ToastHost />
+          <DemoMark>
+            <Stack screenOptions={STACK_OPTIONS}>
+              <Stack.Protected guard={isSignedIn}>
+                <Stack.Screen name="(app)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="(entry)" />
+              </Stack.Protected>
+            </Stack>
+            <ToastHost />
+          </DemoMark>
         </ThemeProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/text-field';
 import { showFailure, showToast } from '@/components/ui/toast';
 import { font, typeScale } from '@/constants/theme';
 import { useRequestCode, useVerifyCode } from '@/queries/sign-in';
+import { useDemo } from '@/stores/demo';
 import { StepPage } from './step-page';
 import { useAnswersAtMount } from './use-answers-at-mount';
 
@@ -17,6 +18,7 @@ export function CodeStep(): ReactElement {
   const [error, setError] = useState<string>();
   const verifying = useVerifyCode();
   const resending = useRequestCode();
+  const isDemo = useDemo((demo) => demo.isDemo);
   if (!email) return <Redirect href="/sign-in" />;
 
   function submit(digits: string): void {
@@ -61,8 +63,12 @@ export function CodeStep(): ReactElement {
   return (
     <StepPage
       step="code"
-      title={'Check\nyour inbox'}
-      lead={`We sent a code to ${email}.`}
+      title={isDemo ? 'Check\nyour terminal' : 'Check\nyour inbox'}
+      lead={
+        isDemo
+          ? `The demo sends no mail. It printed a code for ${email}.`
+          : `We sent a code to ${email}.`
+      }
       backTo="/sign-in"
       footer={
         <>
@@ -79,7 +85,7 @@ export function CodeStep(): ReactElement {
     >
       <TextField
         label="Code"
-        hint="Not there? Look in spam."
+        hint={isDemo ? undefined : 'Not there? Look in spam.'}
         error={error}
         value={code}
         onChangeText={type}

@@ -62,7 +62,7 @@ function LiveEvidence({ view }: { view: PlaceNow }): ReactElement {
         <AppText size="lead">{line.filter(Boolean).join(', ')}</AppText>
         {counts > 1 && (
           <AppText size="small" tone="muted">
-            {`The median; the last was ${place.lastCount}.`}
+            {`That’s the median; the last was ${place.lastCount}.`}
           </AppText>
         )}
         {faded && (
@@ -85,7 +85,7 @@ function PastEvidence({ place }: Pick<PlaceNow, 'place'>): ReactElement {
   return (
     <>
       {lastCountAt === null ? (
-        <AppText size="lead">{isFromList ? 'No recent count' : 'Be the first to count'}</AppText>
+        !isFromList && <AppText size="lead">Be the first to count</AppText>
       ) : (
         <AppText tone="muted">{`Not live. The last count was ${place.lastCount}, ${describeAge(lastCountAt, now)}.`}</AppText>
       )}

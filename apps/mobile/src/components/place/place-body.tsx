@@ -57,12 +57,6 @@ export function PlaceBody({ view, query, asOf }: Props): ReactElement {
         <AdviceCard view={view} />
       </View>
       <CrewsHere place={place} />
-      <View>
-        <WatchSwitch place={place} />
-        <MakePlanRow place={place} />
-        <PlaceUpkeep placeId={place.id} />
-      </View>
-      <QuieterNearby from={place} places={view.quieterNearby} />
       {(online || query.data) && (
         <QueryView
           query={query}
@@ -75,6 +69,12 @@ export function PlaceBody({ view, query, asOf }: Props): ReactElement {
           {(page) => <UsuallyChart page={page} view={view} />}
         </QueryView>
       )}
+      <View>
+        <WatchSwitch place={place} />
+        <MakePlanRow place={place} />
+        <PlaceUpkeep placeId={place.id} />
+      </View>
+      <QuieterNearby from={place} places={view.quieterNearby} />
       <PlaceFootnotes place={place} />
     </>
   );

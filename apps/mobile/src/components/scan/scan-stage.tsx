@@ -89,7 +89,10 @@ export function ScanStage({ flow, dispatch, title, backTo, sends, children }: Pr
           {usesCamera(flow) ? (
             <Picture flow={flow} dispatch={dispatch} />
           ) : (
-            <ScrollView tabIndex={0} contentContainerStyle={styles.still}>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={flow.phase === 'done' ? styles.aboveSheet : styles.still}
+            >
               {stoppedBy && (
                 <View role="alert">
                   <EmptyView {...STOP_WORDS[stoppedBy]} />
@@ -149,6 +152,7 @@ const styles = StyleSheet.create({
     backgroundColor: colour.sunken,
   },
   still: { flexGrow: 1, justifyContent: 'center' },
+  aboveSheet: { paddingTop: space.huge * 2 },
   panel: { flexGrow: 0 },
   controls: { paddingTop: space.xs, paddingHorizontal: space.lg, gap: space.sm },
 });

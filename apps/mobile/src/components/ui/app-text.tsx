@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colour, typeScale } from '@/constants/theme';
 
 /** Titles are large already; scaled like body text they would break inside words. */
 const TITLE_SCALE_LIMIT = 1.4;
+
+const TITLES: (keyof typeof typeScale)[] = ['hero', 'heading', 'title'];
 
 interface Props extends TextProps {
   size?: keyof typeof typeScale;
@@ -20,9 +22,18 @@ export function AppText({
 }: Props): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={size === 'hero' || size === 'heading' ? TITLE_SCALE_LIMIT : undefined}
-      style={[typeScale[size], { color: colour[tone] }, centred && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={TITLES.includes(size) ? TITLE_SCALE_LIMIT : undefined}
+      style={[
+        styles.text,
+        typeScale[size],
+        { color: colour[tone] },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+// In a browser, text in a row is otherwise as wide as its longest word, and pushes the rest out.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

@@ -13,6 +13,9 @@ const KINDS = {
 } as const;
 const DISABLED = { fill: colour.raised, tone: 'muted' } as const;
 
+/** Buttons float over pages, and one that names a place would fill a small screen. */
+const LABEL_SCALE_LIMIT = 1.4;
+
 interface Props extends Omit<PressProps, 'children'> {
   label: string;
   kind?: keyof typeof KINDS;
@@ -34,7 +37,13 @@ export function PillButton(props: Props): ReactElement {
     >
       {busy && <ActivityIndicator color={colour[tone]} aria-hidden />}
       {icon && !busy && <Icon name={icon} size={compact ? 18 : 20} tint={colour[tone]} />}
-      <AppText size={compact ? 'strong' : 'lead'} tone={tone} centred style={layout.shrink}>
+      <AppText
+        size={compact ? 'strong' : 'lead'}
+        tone={tone}
+        centred
+        maxFontSizeMultiplier={LABEL_SCALE_LIMIT}
+        style={layout.shrink}
+      >
         {label}
       </AppText>
     </Press>

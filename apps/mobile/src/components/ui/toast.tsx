@@ -4,12 +4,16 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { isPassing, isRefusal, messageOf } from '@/api/errors';
-import { colour, corner, layout, space } from '@/constants/theme';
+import { colour, corner, layout, space, TAP_SIZE } from '@/constants/theme';
 import { AppText } from './app-text';
+import { Icon } from './icon';
 import { PillButton } from './pill-button';
+import { Press } from './press';
 
 const READING_TIME = 4 * SECOND;
 const DECIDING_TIME = 8 * SECOND;
+/** It floats, so at the largest text sizes it would cover the page. */
+const MESSAGE_SCALE_LIMIT = 1.3;
 
 interface ToastAction {
   label: string;
@@ -24,7 +28,7 @@ function present(): void {
   Toast.show({ type: 'note', text1: message, props: action, visibilityTime: until - Date.now() });
 }
 
-function dismiss(): void {
+export function dismissToast(): void {
   showing = null;
   Toast.hide();
 }
@@ -51,13 +55,19 @@ const config: ToastConfig = {
     if (!isVisible) return null;
     return (
       <View role="alert" style={styles.toast}>
-        <AppText style={styles.message}>{text1}</AppText>
+        {/* It lies over Back, so the thumb that reaches for Back finds this. */}
+        <Press aria-label="Hide message" style={styles.dismiss} onPress={dismissToast}>
+          <Icon name="close" tint={colour.muted} />
+        </Press>
+        <AppText maxFontSizeMultiplier={MESSAGE_SCALE_LIMIT} style={styles.message}>
+          {text1}
+        </AppText>
         {label && (
           <PillButton
             compact
             label={label}
             onPress={() => {
-              dismiss();
+              dismissToast();
               onPress?.();
             }}
           />
@@ -78,6 +88,7 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     ...layout.row,
+    gap: 0,
     width: '92%',
     maxWidth: layout.column.maxWidth,
     padding: space.sm,
@@ -87,5 +98,6 @@ const styles = StyleSheet.create({
     backgroundColor: colour.raised,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
   },
-  message: { flex: 1, paddingVertical: space.sm, paddingHorizontal: space.md },
+  dismiss: { ...layout.centred, width: TAP_SIZE, height: TAP_SIZE },
+  message: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
 });
