@@ -22,7 +22,7 @@ const HEAD_HEIGHT = 116;
 export const CREDIT_HEIGHT = 22;
 /** Even the smallest phone shows a whole row, level and all. */
 const TALL_ROW = 80;
-const SETTLE = { duration: 300, dampingRatio: 1 };
+const REST_SPRING = { duration: 300, dampingRatio: 1 };
 /** A flick goes as far as its speed would carry it in this many seconds. */
 const FLICK_SECONDS = 0.15;
 /** The sheet's head and credit keep their place, so their text grows only this much. */
@@ -54,7 +54,7 @@ export function ListSheet(props: Props): ReactElement {
   const resting = heights[stop];
   const height = useSharedValue(resting);
   useEffect(() => {
-    if (height.get() !== resting) height.set(withSpring(resting, SETTLE));
+    if (height.get() !== resting) height.set(withSpring(resting, REST_SPRING));
   }, [height, resting]);
   const sized = useAnimatedStyle(() => ({ height: height.get() }));
 
@@ -72,7 +72,7 @@ export function ListSheet(props: Props): ReactElement {
       const nearest = STOPS.reduce((best, next) =>
         Math.abs(heights[next] - thrownTo) < Math.abs(heights[best] - thrownTo) ? next : best,
       );
-      height.set(withSpring(heights[nearest], SETTLE));
+      height.set(withSpring(heights[nearest], REST_SPRING));
       scheduleOnRN(onStop, nearest);
     });
 

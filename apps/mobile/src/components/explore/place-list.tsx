@@ -33,6 +33,8 @@ export function PlaceList({ places, rows, origin, ...rest }: Props): ReactElemen
         />
       )}
       initialNumToRender={FIRST_ROWS}
+      // Small batches, since each one holds up the map, which is drawn after the first rows.
+      maxToRenderPerBatch={FIRST_ROWS}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -27,6 +27,7 @@ jest.mock('@crowd/counter/models/people-portrait.tflite', () => 'portrait', { vi
 jest.mock('@crowd/counter/models/people-landscape.tflite', () => 'landscape', { virtual: true });
 jest.mock('@/components/ui/icon', () => ({ Icon: () => null }));
 jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
 

@@ -42,6 +42,7 @@ jest.mock('@/stores/position', () => ({
   freshPosition: jest.fn(),
 }));
 jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
   router: { dismissTo: jest.fn() },
   useLocalSearchParams: () => ({ id: 'p1' }),
   useFocusEffect: () => {},
@@ -201,4 +202,11 @@ test('the privacy card turns the camera off, and closing it carries on', async (
   expect(screen.queryByText('Turn slowly', { includeHiddenElements: true })).toBeNull();
   await press('Close');
   expect(screen.getByText('Opening the camera')).toBeTruthy();
+});
+
+test('the privacy card cannot open while a result is on its way', async () => {
+  freshPosition.mockReturnValue(new Promise(() => {}));
+  open(settledOn(20));
+  await confirm();
+  expect(screen.getByRole('button', { name: /nothing is recorded/ })).toBeDisabled();
 });

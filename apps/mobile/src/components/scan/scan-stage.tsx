@@ -10,7 +10,7 @@ import { LEVEL_LOOKS } from '@/constants/levels';
 import { colour, corner, layout, space } from '@/constants/theme';
 import { goBack } from '@/lib/go-back';
 import { openSettings } from '@/lib/open-settings';
-import { usesCamera, type Flow, type FlowEvent } from '@/lib/scan/flow';
+import { isSending, usesCamera, type Flow, type FlowEvent } from '@/lib/scan/flow';
 import { CountedCrowd, HeldCount } from './held-count';
 import { LiveCamera } from './live-camera';
 import { PersonMarks } from './person-marks';
@@ -78,6 +78,8 @@ export function ScanStage({ flow, dispatch, title, backTo, sends, children }: Pr
           <RoundButton
             icon="shield-checkmark-outline"
             label="Show someone that nothing is recorded"
+            // iOS could not present the result over this sheet.
+            disabled={isSending(flow)}
             onPress={() => {
               dispatch({ type: 'stopped', reason: 'paused' });
               setShowsPrivacy(true);

@@ -7,8 +7,8 @@ import { colour, corner, layout, space } from '@/constants/theme';
 import type { Words } from './scan-words';
 
 const DIAL = 48;
-const RING = { cx: DIAL / 2, cy: DIAL / 2, r: DIAL / 2 - 2, strokeWidth: 4, fill: 'none' };
-const RING_LENGTH = 2 * Math.PI * RING.r;
+const RIM = { cx: DIAL / 2, cy: DIAL / 2, r: DIAL / 2 - 2, strokeWidth: 4, fill: 'none' };
+const RIM_LENGTH = 2 * Math.PI * RIM.r;
 /** It floats over the picture, which the largest text sizes would hide. */
 const SCALE_LIMIT = 1.3;
 
@@ -27,11 +27,11 @@ function CoverageDial({ coverage }: { coverage: number }): ReactElement {
     >
       <View style={styles.ring}>
         <Svg width={DIAL} height={DIAL}>
-          <Circle {...RING} stroke={colour.veilStrong} />
+          <Circle {...RIM} stroke={colour.veilStrong} />
           <Circle
-            {...RING}
+            {...RIM}
             stroke={colour.text}
-            strokeDasharray={[coverage * RING_LENGTH, RING_LENGTH]}
+            strokeDasharray={[coverage * RIM_LENGTH, RIM_LENGTH]}
           />
         </Svg>
       </View>

@@ -1,7 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { Unreachable } from '@/api/errors';
 import { ConfirmDialog } from './confirm-dialog';
 import { showFailure, ToastHost } from './toast';
+
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn(() => true) }));
 
 const app = (open) => (
   <>
@@ -22,4 +25,10 @@ it('keeps a retry toast in reach when the sheet that raised it closes', async ()
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(retry).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Retry')).toBeNull();
+});
+
+it('does not cover a screen that opens over its own', () => {
+  useIsFocused.mockReturnValue(false);
+  render(app(true));
+  expect(screen.queryByText('Leave?')).toBeNull();
 });

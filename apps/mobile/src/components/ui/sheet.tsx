@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -20,7 +21,9 @@ interface Props {
 
 /** A sub-task that rises over the screen. Its content is mounted only while it is open. */
 export function Sheet({ open, ...props }: Props): ReactElement | null {
-  if (!open) return null;
+  // A modal would stay over the screen that a notification opens, and iOS shows one at a time.
+  const isFocused = useIsFocused();
+  if (!open || !isFocused) return null;
   return (
     <Modal
       transparent

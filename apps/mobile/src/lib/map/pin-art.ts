@@ -8,7 +8,7 @@ import {
   disc,
   grown,
   icon,
-  ICON_SIZE,
+  ICON_SIDE,
   PIXEL,
   text,
   TEXT_HEIGHT,
@@ -65,7 +65,7 @@ function tile(face: Rect): Layer[] {
 }
 
 function greyPlace(category: Category): Layer[] {
-  const marks = icon(category, -ICON_SIZE / 2, -ICON_SIZE / 2);
+  const marks = icon(category, -ICON_SIDE / 2, -ICON_SIDE / 2);
   return [...tile([-12, -12, 24, 24]), [colour.muted, marks]];
 }
 

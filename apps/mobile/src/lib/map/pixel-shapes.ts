@@ -5,7 +5,7 @@ export type Rect = [x: number, y: number, width: number, height: number];
 /** The side of one drawn pixel, in screen points. */
 export const PIXEL = 2;
 export const TEXT_HEIGHT = 5 * PIXEL;
-export const ICON_SIZE = 7 * PIXEL;
+export const ICON_SIDE = 7 * PIXEL;
 
 // A sprite is its rows from the top, with "#" for ink.
 const LETTERS: Record<string, string> = {
