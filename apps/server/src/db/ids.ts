@@ -1,8 +1,11 @@
-import { randomBytes } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
-/** 80 random bits as 16 lower-case letters and digits. */
-export function newId(): string {
-  return BigInt(`0x${randomBytes(10).toString('hex')}`)
+const eightCharacters = (): string =>
+  randomInt(36 ** 8)
     .toString(36)
-    .padStart(16, '0');
+    .padStart(8, '0');
+
+/** 82 random bits as 16 lower-case letters and digits. */
+export function newId(): string {
+  return eightCharacters() + eightCharacters();
 }

@@ -24,11 +24,25 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
+/** Built by hand, since pg is slow to copy a configuration object. */
+function runPrepared(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) => {
+    const query = new pg.Query(text, values, (error, result) =>
+      error ? reject(error) : resolve(result),
+    );
+    client.query(Object.assign(query, { name: statementName(text) }));
+  });
+}
+
 function wrap(client: pg.PoolClient): PostgresPoolClient {
   let broken = false;
   const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
     try {
-      return await client.query({ text, values, name: values.length ? statementName(text) : '' });
+      return await (values.length ? runPrepared(client, text, values) : client.query(text));
     } catch (error) {
       const isAboutQuery =
         error instanceof pg.DatabaseError && !UNAVAILABLE_STATES.test(error.code ?? '');

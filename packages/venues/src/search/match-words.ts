@@ -17,15 +17,25 @@ export interface WordMatch {
 
 /** The items that one typed word could mean, and the cost of each. A Map will do. */
 export interface Found<Item> {
+  /** How many `keys` gives. */
+  size: number;
   keys(): Iterable<Item>;
   get(item: Item): number | undefined;
 }
 
 const isTelling = (word: string): boolean => !GENERIC_WORDS.has(word) && !FILLERS.has(word);
 
+/** One typed word, or a few joined, and what it could mean. */
+interface Span<Item> {
+  from: number;
+  to: number;
+  telling: boolean;
+  found: Found<Item>;
+}
+
 /**
- * Scores the items that account for the typed words.
- * At most one telling word may stay unmatched, and only if another matched.
+ * Scores the items that account for the typed words. If none accounts for all the telling ones,
+ * one of those may stay unmatched, provided that another matched.
  */
 export function matchWords<Item>(
   words: string[],
@@ -42,20 +52,40 @@ export function matchWords<Item>(
       };
     }),
   );
-  const needsTelling = words.some(isTelling);
+  // A whole match accounts for every telling word, so the rarest one's items are all there is to try.
+  const sizeOf = (some: Span<Item>[]): number =>
+    some.reduce((sum, { found }) => sum + found.size, 0);
+  const [rarest] = words
+    .flatMap((word, at) =>
+      isTelling(word) ? [spans.filter(({ from, to }) => from <= at && at < to)] : [],
+    )
+    .sort((a, b) => sizeOf(a) - sizeOf(b));
+  const matches = score(words, spans, rarest ?? spans);
+  if (!rarest || [...matches.values()].some(({ isWhole }) => isWhole)) return matches;
+  return score(
+    words,
+    spans,
+    spans.filter(({ telling }) => telling),
+  );
+}
+
+function score<Item>(
+  words: string[],
+  spans: Span<Item>[],
+  sources: Span<Item>[],
+): Map<Item, WordMatch> {
   const candidates = new Set<Item>();
-  for (const { telling, found } of spans) {
-    if (telling || !needsTelling) for (const item of found.keys()) candidates.add(item);
-  }
+  for (const { found } of sources) for (const item of found.keys()) candidates.add(item);
 
   const skips = words.map((word) =>
     FILLERS.has(word) ? UNMATCHED.filler : isTelling(word) ? UNMATCHED.other : UNMATCHED.generic,
   );
   const matches = new Map<Item, WordMatch>();
+  // The cheapest way to account for the first so many words, and how many telling ones it skips.
+  const costs = new Float64Array(words.length + 1);
+  const lacking = new Uint8Array(words.length + 1);
   for (const item of candidates) {
-    // The cheapest way to account for the first so many words, and how many telling ones it skips.
-    const costs = [0, ...words.map(() => Infinity)];
-    const lacking = costs.map(() => 0);
+    for (let to = 1; to < costs.length; to++) costs[to] = Infinity;
     for (const { from, to, found } of spans) {
       const skip = to === from + 1 ? (skips[from] ?? 0) : Infinity;
       const match = (found.get(item) ?? Infinity) + (to - from - 1) * JOINED_SURCHARGE;

@@ -134,11 +134,19 @@ export class PlaceSearch<Place extends Searchable> {
     const slips = typed.length >= LETTERS_FOR_A_SLIP ? 1 : 0;
     const isWholeName = (name: string): boolean =>
       Math.abs(name.length - typed.length) <= slips && editDistance(name, typed) <= slips;
-    const tiers = new Map<string, { cost: number; name: string; places: Place[] }>();
+    const scored: { cost: number; name: string; place: Place }[] = [];
+    let dearest = -Infinity;
     for (const [{ place, squashedName: name, squashedNames }, match] of whole.length > 0
       ? whole
       : matches) {
       const cost = match.cost - (squashedNames.some(isWholeName) ? WHOLE_NAME_BONUS : 0);
+      scored.push({ cost, name, place });
+    }
+    const tiers = new Map<string, { cost: number; name: string; places: Place[] }>();
+    for (const { cost, name, place } of scored.sort((a, b) => a.cost - b.cost)) {
+      // Once there are names enough, no dearer match can make the list.
+      if (tiers.size >= MAX_NAMES && cost > dearest) break;
+      dearest = cost;
       const tier = tiers.get(`${cost} ${name}`);
       if (tier) tier.places.push(place);
       else tiers.set(`${cost} ${name}`, { cost, name, places: [place] });
@@ -166,7 +174,10 @@ export class PlaceSearch<Place extends Searchable> {
     const costIn = (group: Group<Place>): number =>
       (costs.get(group) ?? Infinity) + group.surcharge;
     return {
-      keys: () => [...costs.keys()].flatMap(({ places }) => places),
+      size: [...costs.keys()].reduce((sum, { places }) => sum + places.length, 0),
+      *keys() {
+        for (const { places } of costs.keys()) yield* places;
+      },
       get: ({ groups }) =>
         groups.reduce((least, group) => Math.min(least, costIn(group)), Infinity),
     };
