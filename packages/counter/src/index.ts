@@ -1,5 +1,5 @@
 export { frameOf } from './frame-of';
-export { CAMERA_RESOLUTION, MODEL_NAMES, MODELS } from './models';
+export { CAMERA_RESOLUTION, MODELS } from './models';
 export type { ModelName, ModelOutputs } from './models';
 export { observeFrame, observeFrameAsync } from './observe';
 export type { Observation, RunModel, RunModelAsync } from './observe';

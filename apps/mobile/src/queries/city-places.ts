@@ -65,7 +65,7 @@ export function useCityPlaces(city: City): UseQueryResult<CityList> {
   });
 }
 
-export function applyLevelToList(city: City, level: PlaceLevel): void {
+function applyLevelToList(city: City, level: PlaceLevel): void {
   if (level.version > (heard.get(level.id)?.version ?? -1)) {
     heard.set(level.id, { ...level, heardAt: serverNow() });
   }

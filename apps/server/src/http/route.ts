@@ -12,7 +12,7 @@ type Caller<E extends Endpoint> = E extends { access: 'public' }
     ? { session: Session }
     : { session: Session; userId: string };
 
-export type Call<E extends Endpoint> = ParsedRequestOf<E> &
+type Call<E extends Endpoint> = ParsedRequestOf<E> &
   Caller<E> & { context: Context; request: FastifyRequest; reply: FastifyReply };
 
 type Handler<E extends Endpoint> = (call: Call<E>) => Promise<ReplyOf<E> | FastifyReply>;

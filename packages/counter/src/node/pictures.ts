@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { CAMERA_RESOLUTION } from '../models';
 import type { Pixels } from '../pixels';
 
-export const PICTURE_LIMITS = {
+const PICTURE_LIMITS = {
   /** Room for a 200-megapixel phone camera. */
   maxMegapixels: 210,
   maxMegabytes: 100,

@@ -10,7 +10,7 @@ import { readBatch } from '../batch';
 /** So many metres north of the centre of Bengaluru. */
 export const spot = (metres = 0) => offsetByMetres(CITIES.BLR.centre, metres);
 
-export const pointAt = ({ lat, lng }) => ({ type: 'Point', coordinates: [lng, lat] });
+const pointAt = ({ lat, lng }) => ({ type: 'Point', coordinates: [lng, lat] });
 
 export const feature = (properties, position = spot()) => ({
   type: 'Feature',
