@@ -119,7 +119,10 @@ describe.runIf(POSTGRES_URL && process.env.TEST_PG_CTL)('PostgreSQL', () => {
       await traffic.stop();
       await socket.next('ready');
       const { place } = (await users[1].on(busy).scan(places[7], 12)).body;
-      await socket.next('place.level', (event) => event.place.version === place.version);
+      await socket.next(
+        'place.level',
+        (event) => event.place.id === place.id && event.place.version === place.version,
+      );
       const codes = new Set(traffic.refused.map(({ body }) => body.code));
       expect(['unavailable', 'cooldown']).toEqual(expect.arrayContaining([...codes]));
       await expectWhole(setup, traffic.acknowledged);
