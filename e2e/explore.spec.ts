@@ -154,14 +154,16 @@ test('filters, search and the map lead to a place, even one of two in a building
   await expect.poll(apart).toBeGreaterThan(atFirst * 1.7);
   await button(page, 'Zoom out').click();
   await expect.poll(apart).toBeLessThan(atFirst * 1.2);
+  // Where that lands depends on whether the map had redrawn after the wheel.
+  const beforePinch = await apart();
   const touch = await page.context().newCDPSession(page);
   const fingers = (gap) => [-gap, gap].map((by, id) => ({ x: before.x + by, y: before.y, id }));
   await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(30) });
-  for (let gap = 36; gap <= 102; gap += 6) {
+  for (let gap = 36; gap <= 126; gap += 6) {
     await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
   }
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await expect.poll(apart).toBeGreaterThan(atFirst * 1.5);
+  await expect.poll(apart).toBeGreaterThan(beforePinch * 1.5);
 
   await button(page, 'Search').click();
   await textbox(page, 'Search Bengaluru').fill('zorblatt beans');
